@@ -1,0 +1,31 @@
+import type { DevicePushToken, NotificationData } from '../../utils/api/pushSchema';
+
+export type NotificationPermission = 'undetermined' | 'granted' | 'denied';
+
+export interface LocalNotification {
+  /** Scheduling an id again replaces the earlier notification. */
+  id: string;
+  fireAt: Date;
+  title: string;
+  body: string;
+  data: NotificationData;
+}
+
+export interface NotificationEvent {
+  kind: 'received' | 'tapped';
+  notificationId: string;
+  data: NotificationData;
+}
+
+export interface PushChannel {
+  getPermission(): Promise<NotificationPermission>;
+  requestPermission(): Promise<NotificationPermission>;
+  /** Returns the native push token. Rejects if the platform cannot issue one. */
+  registerDevice(): Promise<DevicePushToken>;
+  addTokenListener(listener: (token: DevicePushToken) => void): () => void;
+  /** Also reports the tap that launched the app. Returns the unsubscribe function. */
+  addNotificationListener(listener: (event: NotificationEvent) => void): () => void;
+  getScheduledIds(): Promise<string[]>;
+  scheduleNotification(notification: LocalNotification): Promise<void>;
+  cancelNotification(id: string): Promise<void>;
+}
