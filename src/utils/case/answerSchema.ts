@@ -18,7 +18,12 @@ export type Offer = v.InferOutput<typeof offerSchema>;
 
 /** `receivedDate` is the first day on which the answer could be collected. */
 export const answerSchema = v.variant('kind', [
-  v.object({ kind: v.literal('accepted'), receivedDate: isoDateSchema }),
+  v.object({
+    kind: v.literal('accepted'),
+    receivedDate: isoDateSchema,
+    /** The rent that the landlord confirmed. If absent, the requested rent applies. */
+    offer: v.optional(offerSchema),
+  }),
   v.object({
     kind: v.literal('partial'),
     receivedDate: isoDateSchema,

@@ -1,5 +1,6 @@
 import { calculateFilingDeadline, calculateResponseDeadline } from '../dates/deadlines';
 import { addDaysToDate, getEarlierDate, type IsoDate } from '../dates/isoDate';
+import type { Answer } from './answerSchema';
 import { findActiveLetter } from './caseLetters';
 import type { RentCase } from './caseSchema';
 
@@ -30,7 +31,9 @@ export function getRequestDispatch(rentCase: RentCase): RequestDispatch | null {
   if (rentCase.selfSentRequest)
     return { ...rentCase.selfSentRequest, isSentDateProvisional: false };
   const letter = findActiveLetter(rentCase, 'request');
-  if (!letter || letter.order.returnReason === 'wrongAddress') return null;
+  if (!letter) return null;
+  // An answer proves receipt, whatever the post reported.
+  if (letter.order.returnReason === 'wrongAddress' && !rentCase.answer) return null;
   const { sentDate, paidDate, deliveredDate } = letter.order;
   return {
     sentDate: sentDate ?? paidDate ?? letter.letterDate,
@@ -73,12 +76,12 @@ export function getFilingDate(rentCase: RentCase): IsoDate | null {
   return rentCase.conciliation?.postedDate ?? mailedDate ?? null;
 }
 
+/** True if the landlord accepted the request or the tenant accepted the landlord's offer. */
+export function isAnswerAccepted(answer: Answer | null): boolean {
+  return answer?.kind === 'accepted' || (answer?.kind === 'partial' && answer.isOfferAccepted);
+}
+
 /** True once no deadline of the request needs the tenant any more. */
 export function isCaseSettled({ answer, conciliation, closedDate }: RentCase): boolean {
-  return (
-    closedDate !== null ||
-    answer?.kind === 'accepted' ||
-    (answer?.kind === 'partial' && answer.isOfferAccepted) ||
-    Boolean(conciliation?.outcome)
-  );
+  return closedDate !== null || isAnswerAccepted(answer) || Boolean(conciliation?.outcome);
 }
