@@ -1,4 +1,5 @@
 import type { DevicePushToken, NotificationData } from '../../utils/api/pushSchema';
+import type { NotificationCategory } from '../../utils/notificationCategory';
 
 export type NotificationPermission = 'undetermined' | 'granted' | 'denied';
 
@@ -13,11 +14,14 @@ export interface LocalNotification {
 
 export interface NotificationEvent {
   kind: 'received' | 'tapped';
+  /** Equal for two events only if they concern the same notification. */
   notificationId: string;
   data: NotificationData;
 }
 
 export interface PushChannel {
+  /** Creates or renames the categories that Android lists in its settings. Call it first. */
+  setCategoryNames(names: Record<NotificationCategory, string>): Promise<void>;
   getPermission(): Promise<NotificationPermission>;
   requestPermission(): Promise<NotificationPermission>;
   /** Returns the native push token. Rejects if the platform cannot issue one. */
