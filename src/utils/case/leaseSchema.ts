@@ -1,17 +1,21 @@
 import * as v from 'valibot';
 import { isoDateSchema, yearMonthSchema } from '../dates/isoDate';
 
-export const leaseTypes = [
-  'ordinary',
-  'minimumTerm',
-  'indexed',
-  'stepped',
-  'fixedTerm',
-  'subsidised',
-  'luxury',
-  'holiday',
-] as const;
+/** Leases for which OR 270a gives no claim. */
+const excludedLeaseTypes = ['stepped', 'fixedTerm', 'subsidised', 'luxury', 'holiday'] as const;
+export type ExcludedLeaseType = (typeof excludedLeaseTypes)[number];
+
+export const leaseTypes = ['ordinary', 'minimumTerm', 'indexed', ...excludedLeaseTypes] as const;
 export type LeaseType = (typeof leaseTypes)[number];
+
+export function isExcludedLeaseType(leaseType: LeaseType): leaseType is ExcludedLeaseType {
+  return excludedLeaseTypes.some((excludedType) => excludedType === leaseType);
+}
+
+/** True if a lower rent can start only after the first termination date (BGE 150 III 71). */
+export function hasInitialTerm(leaseType: LeaseType): boolean {
+  return leaseType === 'minimumTerm' || leaseType === 'indexed';
+}
 
 /** The tenant's validated inputs to the claim. */
 export const leaseSchema = v.object({
