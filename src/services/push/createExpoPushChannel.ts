@@ -6,10 +6,10 @@ import { getNotificationCategory, notificationCategories } from '../../utils/not
 import type { NotificationEvent, NotificationPermission, PushChannel } from './PushChannel';
 
 function toPermission({
-  granted,
+  status,
   canAskAgain,
 }: Notifications.NotificationPermissionsStatus): NotificationPermission {
-  if (granted) return 'granted';
+  if (status === 'granted') return 'granted';
   // Android reports the status `denied` before its first prompt, so only `canAskAgain` is reliable.
   return canAskAgain ? 'undetermined' : 'denied';
 }
