@@ -14,6 +14,12 @@ export function getPublicationDate(row: RateRow): IsoDate {
   return addDaysToDate(row.validFrom, -1);
 }
 
+export function getNewestRow<Row extends RateRow>(rateHistory: readonly Row[]): Row {
+  const newestRow = rateHistory.at(-1);
+  if (!newestRow) throw new RangeError('rateHistory must not be empty');
+  return newestRow;
+}
+
 /** Returns the first row and every row whose rate differs from the one before it. */
 export function getRateChanges(rateHistory: readonly RateRow[]): RateRow[] {
   return rateHistory.filter(
@@ -23,12 +29,10 @@ export function getRateChanges(rateHistory: readonly RateRow[]): RateRow[] {
 
 /** Returns the rate of the newest published row. */
 export function getLatestRate(rateHistory: readonly RateRow[]): CurrentRate {
-  const newestRow = rateHistory.at(-1);
-  const lastChange = getRateChanges(rateHistory).at(-1);
-  if (!newestRow || !lastChange) throw new RangeError('rateHistory must not be empty');
+  const newestRow = getNewestRow(rateHistory);
   return {
     rateBasisPoints: newestRow.rateBasisPoints,
-    validSince: lastChange.validFrom,
+    validSince: getNewestRow(getRateChanges(rateHistory)).validFrom,
     publishedDate: getPublicationDate(newestRow),
   };
 }
