@@ -1,0 +1,62 @@
+import { useEffect, useEffectEvent, type RefObject } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, Keyboard, Pressable, StyleSheet } from 'react-native';
+import type { ScreenScrollView } from '../layout/Screen';
+import { AppText } from '../ui/AppText';
+import { Notice } from '../ui/Notice';
+
+export interface SummaryError {
+  /** The same wording as at the field. */
+  message: string;
+  /** Moves the focus to the field. */
+  onPress?: () => void;
+}
+
+interface ErrorSummaryProps {
+  errors: SummaryError[];
+  /** Each change scrolls to the summary and announces it. */
+  submitCount: number;
+  scrollViewRef: RefObject<ScreenScrollView | null>;
+}
+
+/** Lists a form's errors. It belongs first in the `Screen` that owns `scrollViewRef`. */
+export function ErrorSummary({ errors, submitCount, scrollViewRef }: ErrorSummaryProps) {
+  const { t } = useTranslation();
+  const title = t('common.checkEntries');
+  const hasErrors = errors.length > 0;
+
+  const revealSummary = useEffectEvent(() => {
+    Keyboard.dismiss();
+    scrollViewRef.current?.scrollTo({ y: 0 });
+    const messages = errors.map((error) => error.message);
+    AccessibilityInfo.announceForAccessibility([title, ...messages].join('. '));
+  });
+  useEffect(() => {
+    if (hasErrors) revealSummary();
+  }, [hasErrors, submitCount]);
+
+  if (!hasErrors) return null;
+  return (
+    <Notice tone="error" title={title}>
+      {errors.map(({ message, onPress }, index) => (
+        <Pressable
+          key={index}
+          role={onPress && 'link'}
+          disabled={!onPress}
+          onPress={onPress}
+          style={onPress ? styles.pressableError : styles.error}
+        >
+          <AppText variant="secondary" color="error" style={onPress && styles.underlined}>
+            {message}
+          </AppText>
+        </Pressable>
+      ))}
+    </Notice>
+  );
+}
+
+const styles = StyleSheet.create({
+  error: { paddingTop: 4 },
+  pressableError: { minHeight: 44, justifyContent: 'center' },
+  underlined: { textDecorationLine: 'underline' },
+});

@@ -1,0 +1,69 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createStylesHook } from '../../theme/createStylesHook';
+import { MAX_CONTENT_WIDTH, spacing } from '../../theme/metrics';
+import { AppText } from '../ui/AppText';
+
+export interface ScreenFrameProps {
+  header?: ReactNode;
+  /** The screen's buttons. They stay above the keyboard and the home bar. */
+  footer?: ReactNode;
+  /** One short line below `footer`. */
+  footnote?: string;
+  onFooterLayout?: (height: number) => void;
+  children: ReactNode;
+}
+
+/** Safe areas, header and footer around content that scrolls by itself, such as a list. */
+export function ScreenFrame({
+  header,
+  footer,
+  footnote,
+  onFooterLayout,
+  children,
+}: ScreenFrameProps) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const paddingBottom = Math.max(insets.bottom, 12);
+  return (
+    <View style={[styles.background, { paddingTop: insets.top }]}>
+      <View style={styles.column}>
+        {header}
+        {children}
+        {footer ? (
+          <KeyboardStickyView offset={{ opened: paddingBottom - 12 }}>
+            <View
+              style={[styles.footer, { paddingBottom }]}
+              onLayout={(event) => onFooterLayout?.(event.nativeEvent.layout.height)}
+            >
+              {footer}
+              {footnote ? (
+                <AppText
+                  variant="caption"
+                  color="textSecondary"
+                  align="center"
+                  maxFontSizeMultiplier={1.4}
+                >
+                  {footnote}
+                </AppText>
+              ) : null}
+            </View>
+          </KeyboardStickyView>
+        ) : null}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  background: { flex: 1, backgroundColor: colors.background },
+  column: { flex: 1, width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
+  footer: {
+    gap: 8,
+    paddingTop: 12,
+    paddingHorizontal: spacing.screenMargin,
+    backgroundColor: colors.background,
+  },
+}));

@@ -1,0 +1,41 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Tone } from '../../theme/colors';
+import { AppText } from './AppText';
+import { IconTile } from './IconTile';
+
+interface StatusViewProps {
+  icon: LucideIcon;
+  tone?: Tone;
+  title: string;
+  text?: string;
+  /** Details or actions below the explanation. */
+  children?: ReactNode;
+}
+
+/** The one layout for empty, waiting, success and failure states. It centres itself in a `Screen`. */
+export function StatusView({ icon, tone, title, text, children }: StatusViewProps) {
+  return (
+    <View style={styles.container}>
+      <View aria-live="polite" style={styles.message}>
+        <IconTile icon={icon} tone={tone} size={80} />
+        <AppText variant="section" align="center" style={styles.title}>
+          {title}
+        </AppText>
+        {text ? (
+          <AppText color="textSecondary" align="center">
+            {text}
+          </AppText>
+        ) : null}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flexGrow: 1, justifyContent: 'center', gap: 24, paddingVertical: 16 },
+  message: { alignItems: 'center', gap: 8, paddingHorizontal: 12 },
+  title: { marginTop: 16 },
+});

@@ -1,0 +1,37 @@
+import { StyleSheet, View } from 'react-native';
+import type { ColorName } from '../../theme/colors';
+import { AppText } from './AppText';
+
+interface ValueRowProps {
+  label: string;
+  value: string;
+  valueColor?: ColorName;
+  /** For a total. */
+  isEmphasized?: boolean;
+}
+
+/** A row for a `RowCard`: a label and a right-aligned figure, which wraps below if it must. */
+export function ValueRow({ label, value, valueColor, isEmphasized = false }: ValueRowProps) {
+  const weight = isEmphasized ? 'semibold' : 'regular';
+  return (
+    <View accessible style={styles.row}>
+      <AppText weight={weight} color={isEmphasized ? 'text' : 'textSecondary'} style={styles.label}>
+        {label}
+      </AppText>
+      <AppText weight={weight} color={valueColor} align="right" isTabular>
+        {value}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    paddingVertical: 10,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    columnGap: 12,
+  },
+  label: { flexGrow: 1, flexBasis: '50%' },
+});

@@ -1,0 +1,69 @@
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { StatusBar } from 'expo-status-bar';
+import type { ComponentType } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { AppContent } from './AppContent';
+import { ToastProvider } from './components/layout/Toast';
+import { PlatformViewsContext, type PlatformViews } from './components/platform/PlatformViews';
+import { ServicesContext } from './hooks/app/useServices';
+import { createI18n } from './locales/createI18n';
+import { createAppServices, type AppServices } from './services/createAppServices';
+import type { PlatformServices } from './services/PlatformServices';
+import { selectLanguage } from './utils/language';
+
+/** Creates the translations in the language of the settings, and keeps them in it. */
+function createAppI18n({ settingsStore, device }: AppServices) {
+  const getLanguage = () =>
+    settingsStore.state.getState().language ?? selectLanguage(device.getLanguageCodes());
+  const i18n = createI18n(getLanguage());
+  settingsStore.state.subscribe(() => {
+    if (i18n.language !== getLanguage()) void i18n.changeLanguage(getLanguage());
+  });
+  return i18n;
+}
+
+function createQueryClient() {
+  // Queries also read local storage, so they never pause offline. Each caller decides on retries.
+  const options = { networkMode: 'always', retry: false } as const;
+  return new QueryClient({
+    defaultOptions: {
+      queries: { ...options, refetchOnWindowFocus: false, gcTime: 0 },
+      mutations: { ...options, gcTime: 0 },
+    },
+  });
+}
+
+/** Returns the root component, wired to the services and views of an entry point. */
+export function createApp(platform: {
+  services: PlatformServices;
+  views: PlatformViews;
+}): ComponentType {
+  const services = createAppServices(platform.services);
+  const i18n = createAppI18n(services);
+  const queryClient = createQueryClient();
+  return function App() {
+    return (
+      <ServicesContext value={services}>
+        <PlatformViewsContext value={platform.views}>
+          <QueryClientProvider client={queryClient}>
+            <I18nextProvider i18n={i18n}>
+              <GestureHandlerRootView>
+                <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+                  <KeyboardProvider>
+                    <ToastProvider>
+                      <StatusBar style="auto" />
+                      <AppContent />
+                    </ToastProvider>
+                  </KeyboardProvider>
+                </SafeAreaProvider>
+              </GestureHandlerRootView>
+            </I18nextProvider>
+          </QueryClientProvider>
+        </PlatformViewsContext>
+      </ServicesContext>
+    );
+  };
+}

@@ -1,0 +1,28 @@
+export const common = {
+  back: 'Back',
+  close: 'Close',
+  cancel: 'Cancel',
+  done: 'Done',
+  next: 'Next',
+  save: 'Save',
+  retry: 'Try again',
+  change: 'Change',
+  changeItem: 'Change: {{item}}',
+  choose: 'Choose',
+  chooseDate: 'Choose a date',
+  step: 'Step {{stepNumber}} of {{stepCount}}',
+  checkEntries: 'Please check your entries',
+  saveFailed: 'Senkli could not save this. Free up some space on your phone and try again.',
+  openFailed: 'The link could not be opened.',
+  shareFailed: 'The file could not be prepared. Free up some space on your phone and try again.',
+  startupFailed: {
+    title: 'Senkli cannot open your data',
+    text: 'Nothing was changed or deleted. Try again, or restart your phone.',
+  },
+  letterKinds: {
+    request: 'Reduction request',
+    reminder: 'Reminder',
+    docRequest: 'Document request',
+    conciliation: 'Conciliation request',
+  },
+} as const;

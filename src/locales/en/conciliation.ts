@@ -1,0 +1,1 @@
+export const conciliation = {} as const;

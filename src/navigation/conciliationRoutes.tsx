@@ -1,0 +1,8 @@
+export type ConciliationParamList = {
+  Conciliation: { caseId: string };
+  ConciliationProgress: { caseId: string };
+};
+
+export function renderConciliationScreens() {
+  return <></>;
+}

@@ -1,0 +1,10 @@
+export type SettingsParamList = {
+  Settings: undefined;
+  Privacy: undefined;
+  Terms: undefined;
+  Help: undefined;
+};
+
+export function renderSettingsScreens() {
+  return <></>;
+}
