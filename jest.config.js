@@ -2,6 +2,7 @@ module.exports = {
   // The first render of a suite transforms every module, which exceeds the default of 5 s.
   testTimeout: 120_000,
   projects: ['ios', 'android'].map((platform) => ({
+    displayName: platform,
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/src', '<rootDir>/test/app'],
     testMatch: ['**/*.test.ts?(x)'],
