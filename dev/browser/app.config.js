@@ -1,0 +1,7 @@
+module.exports = {
+  name: 'Senkli',
+  slug: 'senkli-preview',
+  platforms: ['web'],
+  userInterfaceStyle: 'automatic',
+  web: { bundler: 'metro', output: 'single' },
+};

@@ -1,0 +1,3 @@
+import path from 'node:path';
+
+export const pdfJsDirectory = path.dirname(require.resolve('pdfjs-dist/build/pdf.min.mjs'));

@@ -1,0 +1,37 @@
+import type { Page } from '@playwright/test';
+import type { InitialState } from '../../dev/browser/automation/AutomationApi';
+import type { RootParamList } from '../../src/navigation/Stack';
+
+export type AppRoute = {
+  [Name in keyof RootParamList]: undefined extends RootParamList[Name]
+    ? { name: Name; params?: RootParamList[Name] }
+    : { name: Name; params: RootParamList[Name] };
+}[keyof RootParamList];
+
+const LAUNCH_TIMEOUT_MS = 60_000;
+
+/** Loads the app on whatever the device has stored: a cold start. */
+export async function launchApp(page: Page): Promise<void> {
+  const crash = page
+    .waitForEvent('pageerror', { timeout: 0 })
+    .then((error) => Promise.reject(error));
+  const launch = page
+    .goto('/')
+    .then(() =>
+      page.waitForFunction(() => window.automation?.isReady(), null, {
+        timeout: LAUNCH_TIMEOUT_MS,
+      }),
+    );
+  await Promise.race([launch, crash]);
+}
+
+/** Stores `initialState` through the app's own repositories, then starts the app. */
+export async function openApp(page: Page, initialState: InitialState = {}): Promise<void> {
+  const script = await page.addInitScript((state) => (window.initialState = state), initialState);
+  await launchApp(page);
+  await script.dispose();
+}
+
+export async function openRoute(page: Page, route: AppRoute): Promise<void> {
+  await page.evaluate(({ name, params }) => window.automation.navigate(name, params), route);
+}
