@@ -16,7 +16,7 @@ interface DraftFormOptions<Values extends FieldValues, Output> {
   formName: string;
   /** JSON values, used where no draft exists. */
   defaultValues: Values;
-  resolver: Resolver<Values, unknown, Output>;
+  resolver?: Resolver<Values, unknown, Output>;
 }
 
 interface DraftForm<Values extends FieldValues, Output> {

@@ -1,5 +1,4 @@
 import { act, render, screen, waitFor } from '@testing-library/react-native';
-import { AppState } from 'react-native';
 import { createApp } from '../../../src/createApp';
 import { navigationRef, type RootParamList } from '../../../src/navigation/Stack';
 import { createAppServices } from '../../../src/services/createAppServices';
@@ -10,6 +9,7 @@ import {
   renderBlankPdf,
   type FakePlatform,
 } from '../../fakes/createFakePlatform';
+import { fakeAppState } from '../../fakes/fakeAppState';
 import { fakeViews } from '../../fakes/fakeViews';
 
 interface RenderOptions {
@@ -74,7 +74,7 @@ export function getCurrentRouteName() {
 }
 
 export async function setAppState(state: 'active' | 'background') {
-  act(() => (AppState as unknown as { emitChange(state: string): void }).emitChange(state));
+  act(() => fakeAppState.emitChange(state));
   await flushEffects();
 }
 
