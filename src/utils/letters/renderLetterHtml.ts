@@ -9,8 +9,9 @@ import type {
   Signer,
 } from './LetterContent';
 
-/** Above this many characters of names and addresses, smaller type keeps each page on its sheet. */
-const DENSE_LAYOUT_CHARACTER_COUNT = { sender: 170, parties: 520 };
+/** Above either count, smaller type keeps the sender clear of the window and page 1 on its sheet. */
+const MAX_SENDER_CHARACTER_COUNT = 170;
+const MAX_PARTY_CHARACTER_COUNT = 520;
 
 function renderLines(lines: string[]): string {
   return lines.map((line) => renderTextElement('div', line)).join('');
@@ -76,14 +77,13 @@ function renderEnding({ closing, signers, enclosures }: LetterContent): string {
 ${enclosures ? renderEnclosureList(enclosures) : ''}`;
 }
 
-function needsDenseLayout({ senderLines, referenceLines, pages }: LetterContent): boolean {
+function needsDenseLayout({ senderLines, pages }: LetterContent): boolean {
   const partyLines = pages
     .flat()
     .flatMap((block) => (block.kind === 'parties' ? block.rows.flatMap((row) => row.lines) : []));
   return (
-    [...senderLines, ...referenceLines].join('').length > 2 * DENSE_LAYOUT_CHARACTER_COUNT.sender ||
-    senderLines.join('').length > DENSE_LAYOUT_CHARACTER_COUNT.sender ||
-    partyLines.join('').length > DENSE_LAYOUT_CHARACTER_COUNT.parties
+    senderLines.join('').length > MAX_SENDER_CHARACTER_COUNT ||
+    partyLines.join('').length > MAX_PARTY_CHARACTER_COUNT
   );
 }
 
