@@ -10,8 +10,8 @@ export interface RateDrop {
 }
 
 /**
- * Returns the last change in `history` if it lowers the rate and is news compared with
- * `knownHistory`. A drop that a later row has overtaken, or a corrected old row, is not news.
+ * Returns the last change in `history` if it lowers the rate and lies in a new row, or in a
+ * correction of the newest row of `knownHistory`. A drop that a later change follows is ignored.
  */
 export function findRateDrop(
   knownHistory: readonly RateRow[],
@@ -23,7 +23,9 @@ export function findRateDrop(
   if (rateBasisPoints > previousChange.rateBasisPoints) return null;
 
   const knownRow = getNewestRow(knownHistory);
-  const isNews = validFrom >= knownRow.validFrom && rateBasisPoints !== knownRow.rateBasisPoints;
-  if (!isNews) return null;
+  const isNewRow = validFrom > knownRow.validFrom;
+  const isCorrectedRow =
+    validFrom === knownRow.validFrom && rateBasisPoints !== knownRow.rateBasisPoints;
+  if (!isNewRow && !isCorrectedRow) return null;
   return { validFrom, rateBasisPoints, previousRateBasisPoints: previousChange.rateBasisPoints };
 }
