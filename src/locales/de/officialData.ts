@@ -1,3 +1,105 @@
 import type { Catalogue } from '../Catalogue';
 
-export const officialData: Catalogue['officialData'] = {};
+export const officialData: Catalogue['officialData'] = {
+  hero: {
+    title: 'Referenzzinssatz',
+    caption: 'Publiziert am {{date}} · seit {{month}}',
+    staleCaption: 'Publiziert am {{date}} · seither möglicherweise geändert',
+  },
+  chart: {
+    description:
+      'Grafik: Der Referenzzinssatz ging von {{firstRate}} im Jahr {{firstYear}} auf {{rate}}.',
+    today: 'Heute',
+    baseRate: 'Ihre Miete beruht auf {{rate}}',
+  },
+  check: {
+    action: 'Jetzt prüfen',
+    running: 'Wird geprüft…',
+    current: 'Der Zinssatz ist aktuell: {{rate}}.',
+    pending:
+      'Der neue amtliche Zinssatz liegt uns noch nicht vor. Bitte versuchen Sie es später erneut.',
+    failed:
+      'Der Zinssatz konnte nicht geprüft werden. Prüfen Sie Ihre Verbindung und versuchen Sie es erneut.',
+  },
+  stale: {
+    title: 'Der Zinssatz hat sich möglicherweise geändert',
+    text: 'Am {{date}} war eine neue Publikation fällig. Senkli versendet kein Herabsetzungsbegehren, bis diese Zahl vorliegt.',
+  },
+  history: {
+    title: 'Zinsverlauf',
+    nextPublication: 'Nächste Publikation',
+    nextPublicationDate_one: '{{date}} · morgen',
+    nextPublicationDate_other: '{{date}} · in {{count}} Tagen',
+    nextPublicationToday: 'Heute, etwa um 8 Uhr',
+    stepsBelow_one: '{{count}} Stufe unter Ihrem Satz',
+    stepsBelow_other: '{{count}} Stufen unter Ihrem Satz',
+    stepsBelowText: 'Das sind {{percent}} Ihrer Miete, vor Teuerung und Kosten',
+    notBelow: 'Nicht unter Ihrem Satz',
+    notBelowText: 'Eine Senkung können Sie verlangen, sobald er unter {{rate}} fällt',
+    changes: 'Alle Änderungen',
+    changesText: 'Jeder Satz gilt ab dem genannten Datum.',
+    fell: 'Gesenkt von {{rate}}',
+    rose: 'Erhöht von {{rate}}',
+    introduced: 'Erster nationaler Satz',
+    source: 'Quelle: Bundesamt für Wohnungswesen (BWO). Stand: {{date}}.',
+    openTable: 'Amtliche Tabelle öffnen',
+  },
+  sources: {
+    title: 'Quellen & Hinweise',
+    asOf: 'Stand: {{date}}',
+    independence: {
+      title: 'Unabhängig',
+      text: 'Senkli ist ein privater Dienst und von jeder Behörde unabhängig. Die hier genannten Stellen haben ihn weder geprüft noch empfohlen.',
+    },
+    advice: {
+      title: 'Keine Rechtsberatung',
+      text: 'Senkli rechnet mit Ihren Angaben und beurteilt Ihren Fall nicht. Rat erhalten Sie kostenlos bei Ihrer Schlichtungsbehörde oder bei einem Mieterverband.',
+    },
+    figures: {
+      title: 'Amtliche Zahlen',
+      text: 'Genau wie publiziert, nie geschätzt oder umgerechnet.',
+      rateCredit: 'Quelle: Bundesamt für Wohnungswesen (BWO)',
+      rateStatus: '{{rate}} · Stand: {{date}}',
+      cpi: 'Landesindex der Konsumentenpreise',
+      cpiCredit: 'Quelle: Bundesamt für Statistik (BFS), Landesindex der Konsumentenpreise',
+      cpiStatus: 'Neuster Monat: {{month}}',
+    },
+    law: {
+      title: 'Bundesrecht',
+      version: 'SR {{number}} · Stand: {{date}}',
+      OR: {
+        name: 'Obligationenrecht',
+        text: 'Ihr Anspruch auf Herabsetzung und seine Fristen ({{citation}})',
+      },
+      VMWG: {
+        name: 'Mietrechtsverordnung',
+        text: 'Wie Zinssatz ({{rateCitation}}) und Teuerung ({{inflationCitation}}) die Miete ändern',
+      },
+      ZPO: {
+        name: 'Zivilprozessordnung',
+        text: 'Das Schlichtungsverfahren',
+      },
+    },
+    practice: {
+      title: 'Örtliche Praxis',
+      text: 'Diese Werte stehen in keinem Gesetz. Sie können sie in Ihrer Prüfung ändern.',
+      costs: 'Pauschale für Kostensteigerungen',
+      costsCredit: 'Quelle: Zürcher Gerichte',
+      lucerneCosts: 'Pauschale in Luzern',
+      lucerneCostsCredit: 'Quelle: Schlichtungsbehörde Luzern',
+      terminationDates: 'Ortsübliche Kündigungstermine',
+      terminationDatesCredit:
+        'Aus nicht amtlichen Quellen zusammengestellt. Ihr Mietvertrag geht vor.',
+    },
+    directories: {
+      title: 'Verzeichnisse',
+      authorities: 'Schlichtungsbehörden',
+      postcodes: 'Postleitzahlen und Ortschaften',
+      postcodesCredit:
+        'Quelle: Bundesamt für Landestopografie swisstopo, amtliches Ortschaftenverzeichnis',
+      edition: 'Ausgabe {{year}}',
+      municipalities: 'Gemeinden',
+      municipalitiesCredit: 'Quelle: Bundesamt für Statistik (BFS), amtliches Gemeindeverzeichnis',
+    },
+  },
+};

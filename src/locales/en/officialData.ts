@@ -1,1 +1,100 @@
-export const officialData = {} as const;
+export const officialData = {
+  hero: {
+    title: 'Reference rate',
+    caption: 'Published {{date}} · since {{month}}',
+    staleCaption: 'Published {{date}} · may have changed since',
+  },
+  chart: {
+    description: 'Chart: the reference rate went from {{firstRate}} in {{firstYear}} to {{rate}}.',
+    today: 'Today',
+    baseRate: 'Your rent is based on {{rate}}',
+  },
+  check: {
+    action: 'Check now',
+    running: 'Checking…',
+    current: 'The rate is up to date: {{rate}}.',
+    pending: 'We do not have the new official rate yet. Please try again later.',
+    failed: 'The rate could not be checked. Check your connection and try again.',
+  },
+  stale: {
+    title: 'The rate may have changed',
+    text: 'A new publication was due on {{date}}. Senkli sends no reduction request until it has that figure.',
+  },
+  history: {
+    title: 'Rate history',
+    nextPublication: 'Next publication',
+    nextPublicationDate_one: '{{date}} · tomorrow',
+    nextPublicationDate_other: '{{date}} · in {{count}} days',
+    nextPublicationToday: 'Today, at about 8 a.m.',
+    stepsBelow_one: '{{count}} step below your rate',
+    stepsBelow_other: '{{count}} steps below your rate',
+    stepsBelowText: 'Worth {{percent}} of your rent, before inflation and costs',
+    notBelow: 'Not below your rate',
+    notBelowText: 'You can ask for less once it falls below {{rate}}',
+    changes: 'All changes',
+    changesText: 'Each rate applies from the date shown.',
+    fell: 'Down from {{rate}}',
+    rose: 'Up from {{rate}}',
+    introduced: 'First federal rate',
+    source: 'Source: Federal Office for Housing (BWO). Rate as of {{date}}.',
+    openTable: 'Open the official table',
+  },
+  sources: {
+    title: 'Sources & Disclaimer',
+    asOf: 'As of {{date}}',
+    independence: {
+      title: 'Independent',
+      text: 'Senkli is a private service, independent of any authority. The offices named here have not reviewed or endorsed it.',
+    },
+    advice: {
+      title: 'No legal advice',
+      text: 'Senkli calculates from your entries and does not assess your case. For advice, ask your conciliation authority, free of charge, or a tenants’ association.',
+    },
+    figures: {
+      title: 'Official figures',
+      text: 'Used exactly as published, never estimated or converted.',
+      rateCredit: 'Source: Federal Office for Housing (BWO)',
+      rateStatus: '{{rate}} · as of {{date}}',
+      cpi: 'Consumer price index',
+      cpiCredit: 'Source: Federal Statistical Office (BFS), Swiss Consumer Price Index',
+      cpiStatus: 'Newest month: {{month}}',
+    },
+    law: {
+      title: 'Federal law',
+      version: 'SR {{number}} · as of {{date}}',
+      OR: {
+        name: 'Code of Obligations',
+        text: 'Your right to a lower rent and its deadlines ({{citation}})',
+      },
+      VMWG: {
+        name: 'Lease ordinance',
+        text: 'How the rate ({{rateCitation}}) and inflation ({{inflationCitation}}) change the rent',
+      },
+      ZPO: {
+        name: 'Civil Procedure Code',
+        text: 'The conciliation procedure',
+      },
+    },
+    practice: {
+      title: 'Local practice',
+      text: 'No statute sets these values. You can change them in your check.',
+      costs: 'Flat rate for the landlord’s costs',
+      costsCredit: 'Source: Zurich courts',
+      lucerneCosts: 'Flat rate in Lucerne',
+      lucerneCostsCredit: 'Source: Lucerne conciliation authority',
+      terminationDates: 'Customary termination dates',
+      terminationDatesCredit: 'Compiled from unofficial sources. Your lease comes first.',
+    },
+    directories: {
+      title: 'Directories',
+      authorities: 'Conciliation authorities',
+      postcodes: 'Postcodes and towns',
+      postcodesCredit:
+        'Source: Federal Office of Topography swisstopo, official directory of towns and cities',
+      edition: '{{year}} edition',
+      municipalities: 'Municipalities',
+      municipalitiesCredit:
+        'Source: Federal Statistical Office (BFS), official register of municipalities',
+    },
+  },
+} as const;

@@ -38,12 +38,7 @@ export function isPublicationDue(rateHistory: readonly RateRow[], now: Date): bo
   return now >= getZurichInstant(getNextPublicationDate(rateHistory), PUBLICATION_HOUR);
 }
 
-/** Returns the instant from which `rateHistory` may no longer hold the current rate. */
-export function getStaleInstant(rateHistory: readonly RateRow[]): Date {
-  return getZurichInstant(getNextPublicationDate(rateHistory), STALE_HOUR);
-}
-
 /** True from 09:00 Zurich time on a publication day until `rateHistory` has that day's row. */
 export function isRateStale(rateHistory: readonly RateRow[], now: Date): boolean {
-  return now >= getStaleInstant(rateHistory);
+  return now >= getZurichInstant(getNextPublicationDate(rateHistory), STALE_HOUR);
 }
