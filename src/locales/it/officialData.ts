@@ -31,9 +31,9 @@ export const officialData: Catalogue['officialData'] = {
     nextPublicationToday: 'Oggi, verso le 8',
     stepsBelow_one: '{{count}} scatto sotto il suo tasso',
     stepsBelow_other: '{{count}} scatti sotto il suo tasso',
-    stepsBelowText: 'Vale {{percent}} della pigione, prima di rincaro e costi',
+    stepsBelowText: 'La sua verifica mostra il risparmio dopo rincaro e costi.',
     notBelow: 'Non inferiore al suo tasso',
-    notBelowText: 'Potrà chiedere una riduzione quando scenderà sotto {{rate}}',
+    notBelowText: 'Una nuova richiesta presuppone un tasso inferiore a {{rate}}.',
     changes: 'Tutte le variazioni',
     changesText: 'Ogni tasso si applica dalla data indicata.',
     fell: 'In calo da {{rate}}',
@@ -56,13 +56,13 @@ export const officialData: Catalogue['officialData'] = {
     figures: {
       title: 'Dati ufficiali',
       text: 'Ripresi come pubblicati, mai stimati né convertiti.',
-      rateCredit: 'Fonte: Ufficio federale delle abitazioni (UFAB)',
       rateStatus: '{{rate}} · stato: {{date}}',
       cpi: 'Indice dei prezzi al consumo',
       cpiCredit:
         'Fonte: Ufficio federale di statistica (UST), indice nazionale dei prezzi al consumo',
       cpiStatus: 'Ultimo mese: {{month}}',
     },
+    bwoCredit: 'Fonte: Ufficio federale delle abitazioni (UFAB)',
     law: {
       title: 'Diritto federale',
       version: 'RS {{number}} · stato: {{date}}',
