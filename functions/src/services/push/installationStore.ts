@@ -1,11 +1,12 @@
 import type { DocumentSnapshot, Firestore, Timestamp } from 'firebase-admin/firestore';
 import type { EndpointRequest } from '../../../../src/utils/api/endpoints';
 import type { DevicePushToken } from '../../../../src/utils/api/pushSchema';
+import { retentionDayCounts } from '../../../../src/utils/api/retention';
 import type { Language } from '../../../../src/utils/language';
 import type { ServerContext } from '../../ServerContext';
 
 /** Without the rate alert, a token serves only mailings, which end within weeks. */
-const RETENTION_WITHOUT_ALERT_MS = 90 * 86_400_000;
+const RETENTION_WITHOUT_ALERT_MS = retentionDayCounts.installationWithoutAlert * 86_400_000;
 
 /** `installations/{ownerId}` exists only while the install can receive a push. */
 export interface Installation {

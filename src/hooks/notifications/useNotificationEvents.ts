@@ -1,0 +1,51 @@
+import { StackActions } from '@react-navigation/native';
+import { useEffect, useEffectEvent } from 'react';
+import { resetToCase } from '../../navigation/resetToCase';
+import { navigationRef } from '../../navigation/Stack';
+import type { NotificationEvent } from '../../services/push/PushChannel';
+import { recordTap } from '../../services/push/recordTap';
+import type { NotificationData } from '../../utils/api/pushSchema';
+import type { RentCase } from '../../utils/case/caseSchema';
+import { getCaseStatus } from '../../utils/progress/caseStatus';
+import { useServices } from '../app/useServices';
+import { useToday } from '../app/useToday';
+import { useRefreshOfficialData } from '../officialData/useOfficialData';
+import { useRefreshOrders } from '../send/useRefreshOrders';
+import { useOpenWizard } from '../wizard/useOpenWizard';
+
+function findTargetCase(cases: RentCase[], data: NotificationData): RentCase | undefined {
+  if (data.type === 'rateDrop') return undefined;
+  if (data.type === 'reminder') return cases.find(({ id }) => id === data.caseId);
+  return cases.find(({ letters }) =>
+    letters.some(({ order }) => order?.mailingId === data.mailingId),
+  );
+}
+
+/** Refreshes what a push hints at, and opens the case of a tapped notification. */
+export function useNotificationEvents(): void {
+  const { pushChannel, keyValueStore, caseStore } = useServices();
+  const today = useToday();
+  const refreshOrders = useRefreshOrders();
+  const refreshOfficialData = useRefreshOfficialData();
+  const { resumeCase } = useOpenWizard();
+
+  function openTarget(data: NotificationData) {
+    const rentCase = findTargetCase(caseStore.state.getState().cases, data);
+    if (rentCase && getCaseStatus(rentCase, today) !== 'draft') return resetToCase(rentCase.id);
+    navigationRef.dispatch(StackActions.popTo('Home'));
+    if (rentCase) resumeCase(rentCase.id);
+  }
+
+  const handleEvent = useEffectEvent(async ({ kind, notificationId, data }: NotificationEvent) => {
+    // A failed refresh loses nothing, because both also run on each launch and resume.
+    void Promise.allSettled([data.type === 'rateDrop' ? refreshOfficialData() : refreshOrders()]);
+    if (kind !== 'tapped') return;
+    const isNewTap = await recordTap(keyValueStore, notificationId).catch(() => true);
+    if (isNewTap) openTarget(data);
+  });
+
+  useEffect(
+    () => pushChannel.addNotificationListener((event) => void handleEvent(event)),
+    [pushChannel],
+  );
+}
