@@ -16,13 +16,13 @@ const permissionTexts = {
     NSCameraUsageDescription:
       'Con la fotocamera fotografa il contratto di locazione da allegare all’istanza di conciliazione.',
     NSPhotoLibraryUsageDescription:
-      'Tra le Sue foto sceglie le immagini del contratto di locazione da allegare all’istanza di conciliazione.',
+      'Tra le sue foto sceglie le immagini del contratto di locazione da allegare all’istanza di conciliazione.',
   },
   en: {
     NSCameraUsageDescription:
-      'You use the camera to photograph your lease and enclose it with the conciliation application.',
+      'You use the camera to photograph your lease and enclose it with the conciliation request.',
     NSPhotoLibraryUsageDescription:
-      'You choose pictures of your lease to enclose with the conciliation application.',
+      'You choose pictures of your lease to enclose with the conciliation request.',
   },
 };
 

@@ -1,3 +1,9 @@
+import { HelpScreen } from '../screens/settings/HelpScreen';
+import { PrivacyScreen } from '../screens/settings/PrivacyScreen';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { TermsScreen } from '../screens/settings/TermsScreen';
+import { Stack } from './Stack';
+
 export type SettingsParamList = {
   Settings: undefined;
   Privacy: undefined;
@@ -6,5 +12,12 @@ export type SettingsParamList = {
 };
 
 export function renderSettingsScreens() {
-  return <></>;
+  return (
+    <>
+      <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
+      <Stack.Screen name="Privacy" getComponent={() => PrivacyScreen} />
+      <Stack.Screen name="Terms" getComponent={() => TermsScreen} />
+      <Stack.Screen name="Help" getComponent={() => HelpScreen} />
+    </>
+  );
 }

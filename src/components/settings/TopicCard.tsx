@@ -1,0 +1,31 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../ui/AppText';
+import { Card } from '../ui/Card';
+import { IconTile } from '../ui/IconTile';
+
+interface TopicCardProps {
+  icon: LucideIcon;
+  title: string;
+  children: ReactNode;
+}
+
+/** One subject of the privacy notice or the terms. */
+export function TopicCard({ icon, title, children }: TopicCardProps) {
+  return (
+    <Card>
+      <View style={styles.heading}>
+        <IconTile icon={icon} />
+        <AppText role="heading" weight="semibold" maxFontSizeMultiplier={1.4}>
+          {title}
+        </AppText>
+      </View>
+      {children}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+});

@@ -1,0 +1,77 @@
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ConfirmSheet } from '../../components/layout/ConfirmSheet';
+import { useShowToast } from '../../components/layout/Toast';
+import { AppText } from '../../components/ui/AppText';
+import { ListRow } from '../../components/ui/ListRow';
+import { Notice } from '../../components/ui/Notice';
+import { useCases } from '../../hooks/app/useCases';
+import { useToday } from '../../hooks/app/useToday';
+import { useDeleteAllData } from '../../hooks/settings/useDeleteAllData';
+import { getDeletionWarnings } from '../../utils/case/deletionWarnings';
+
+function DeletionNotices() {
+  const { t } = useTranslation();
+  const warnings = getDeletionWarnings(useCases(), useToday());
+  return (
+    <>
+      {warnings.queuedLetterCount > 0 && (
+        <Notice
+          tone="warning"
+          title={t('settings.deleteData.queuedTitle', { count: warnings.queuedLetterCount })}
+          text={t('settings.deleteData.queuedText')}
+        />
+      )}
+      {warnings.hasPendingPayment && (
+        <Notice tone="warning" text={t('settings.deleteData.pendingPayment')} />
+      )}
+      {warnings.hasOpenDeadlines && (
+        <Notice tone="warning" text={t('settings.deleteData.openDeadlines')} />
+      )}
+      {warnings.hasOpenRefund && (
+        <Notice tone="accent" text={t('settings.deleteData.openRefund')} />
+      )}
+    </>
+  );
+}
+
+export function DeleteDataRow({ onDeleted }: { onDeleted: () => void }) {
+  const { t } = useTranslation();
+  const showToast = useShowToast();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const { deleteData, isDeleting } = useDeleteAllData({
+    onSuccess() {
+      setIsSheetOpen(false);
+      onDeleted();
+      showToast({ tone: 'success', text: t('settings.deleteData.done') });
+    },
+    onError: () => showToast({ tone: 'error', text: t('settings.deleteData.failed') }),
+  });
+  return (
+    <>
+      <ListRow
+        icon={Trash2}
+        tone="error"
+        title={t('settings.deleteData.title')}
+        onPress={() => setIsSheetOpen(true)}
+      />
+      <ConfirmSheet
+        isVisible={isSheetOpen}
+        title={t('settings.deleteData.question')}
+        text={t('settings.deleteData.text')}
+        confirmLabel={t('settings.deleteData.confirm')}
+        isDestructive
+        isLoading={isDeleting}
+        onConfirm={deleteData}
+        // A started deletion cannot be cancelled, so the sheet stays until it ends.
+        onClose={() => setIsSheetOpen(isDeleting)}
+      >
+        <DeletionNotices />
+        <AppText variant="secondary" color="textSecondary">
+          {t('settings.deleteData.server')}
+        </AppText>
+      </ConfirmSheet>
+    </>
+  );
+}
