@@ -1,3 +1,14 @@
 import type { Catalogue } from '../Catalogue';
+import { wizardDetails } from './wizardDetails';
+import { wizardLease } from './wizardLease';
+import { wizardParties } from './wizardParties';
+import { wizardResult } from './wizardResult';
 
-export const wizard: Catalogue['wizard'] = {};
+export const wizard: Catalogue['wizard'] = {
+  labelledText: '{{label}}\u00a0: {{text}}',
+  or: 'ou',
+  ...wizardLease,
+  ...wizardResult,
+  ...wizardDetails,
+  ...wizardParties,
+};

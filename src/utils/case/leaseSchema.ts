@@ -40,5 +40,7 @@ export const leaseSchema = v.object({
   /** False while the termination dates are the default, so local custom is still asked about. */
   areTerminationDatesConfirmed: v.boolean(),
   isCostRateConfirmed: v.boolean(),
+  /** The current rate when the tenant last submitted the lease. A lower one is news to them. */
+  checkedRateBasisPoints: v.optional(v.number()),
 });
 export type Lease = v.InferOutput<typeof leaseSchema>;

@@ -1,0 +1,134 @@
+import Plus from 'lucide-react-native/icons/plus';
+import { useImperativeHandle, useRef, useState, type Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type TextInput,
+  type TextInputProps,
+} from 'react-native';
+import {
+  changePostcode,
+  type AddressField,
+  type AddressFormValues,
+} from '../../utils/address/addressForm';
+import { TextField } from '../form/TextField';
+import { LinkButton } from '../ui/LinkButton';
+import { translateAddressError, type AddressErrors } from './addressErrors';
+import { TownAssistance } from './TownAssistance';
+
+const autofillHints: Partial<Record<AddressField, TextInputProps['autoComplete']>> = {
+  street: 'address-line1',
+  postcode: 'postal-code',
+  city: 'postal-address-locality',
+};
+
+const nextFields: Partial<Record<AddressField, AddressField>> = {
+  name: 'street',
+  street: 'houseNo',
+  houseNo: 'postcode',
+  postcode: 'city',
+  careOf: 'poBox',
+};
+
+export interface AddressFieldsHandle {
+  focusField(field: AddressField): void;
+}
+
+interface AddressFieldsProps {
+  /** Whose address it is. Screen readers announce it before each field's label. */
+  label: string;
+  /** `street` has no c/o and no PO box. `named` adds a name to `postal`. */
+  variant: 'street' | 'postal' | 'named';
+  values: AddressFormValues;
+  errors?: AddressErrors;
+  onChange: (values: AddressFormValues) => void;
+  ref?: Ref<AddressFieldsHandle>;
+}
+
+/** The fields of a Swiss address. `src/utils/address/addressForm.ts` has a schema per variant. */
+export function AddressFields({
+  label,
+  variant,
+  values,
+  errors,
+  onChange,
+  ref,
+}: AddressFieldsProps) {
+  const { t } = useTranslation();
+  const inputs = useRef<Partial<Record<AddressField, TextInput | null>>>({});
+  const [isExpanded, setIsExpanded] = useState(values.careOf !== '' || values.poBox !== '');
+  const { fontScale } = useWindowDimensions();
+  useImperativeHandle(ref, () => ({ focusField: (field) => inputs.current[field]?.focus() }), []);
+
+  function changeField(field: AddressField, text: string) {
+    if (field === 'postcode') return onChange(changePostcode(values, text));
+    onChange({ ...values, [field]: text, ...(field === 'city' && { isTownConfirmed: false }) });
+  }
+
+  function renderField(field: AddressField) {
+    const fieldLabel = t(`wizard.address.${field}`);
+    const nextField = nextFields[field];
+    // The phone's saved address is the tenant's own, so it is not offered for another party.
+    const autofillHint = variant === 'named' ? undefined : autofillHints[field];
+    return (
+      <TextField
+        ref={(input) => void (inputs.current[field] = input)}
+        label={fieldLabel}
+        accessibilityLabel={t('wizard.labelledText', { label, text: fieldLabel })}
+        value={values[field]}
+        error={translateAddressError(t, errors, field)}
+        onChangeText={(text) => changeField(field, text)}
+        inputMode={field === 'postcode' ? 'numeric' : 'text'}
+        autoCapitalize={field === 'houseNo' ? 'none' : 'words'}
+        autoComplete={autofillHint ?? 'off'}
+        enterKeyHint={nextField ? 'next' : 'done'}
+        submitBehavior={nextField ? 'submit' : 'blurAndSubmit'}
+        onSubmitEditing={() => nextField && inputs.current[nextField]?.focus()}
+      />
+    );
+  }
+
+  const isStacked = fontScale > 1.3;
+  const rowStyle = isStacked ? styles.fields : styles.row;
+  const [wideStyle, narrowStyle] = isStacked ? [] : [styles.wide, styles.narrow];
+  return (
+    <View style={styles.fields}>
+      {variant === 'named' && renderField('name')}
+      <View style={rowStyle}>
+        <View style={wideStyle}>{renderField('street')}</View>
+        <View style={narrowStyle}>{renderField('houseNo')}</View>
+      </View>
+      <View style={rowStyle}>
+        <View style={narrowStyle}>{renderField('postcode')}</View>
+        <View style={wideStyle}>{renderField('city')}</View>
+      </View>
+      <TownAssistance values={values} hasTownError={Boolean(errors?.city)} onChange={onChange} />
+      {variant !== 'street' && isExpanded && renderField('careOf')}
+      {variant !== 'street' && isExpanded && renderField('poBox')}
+      {variant !== 'street' && !isExpanded && (
+        <View style={styles.link}>
+          <LinkButton
+            variant="secondary"
+            icon={Plus}
+            label={t('wizard.address.addExtras')}
+            accessibilityLabel={t('wizard.labelledText', {
+              label,
+              text: t('wizard.address.addExtras'),
+            })}
+            onPress={() => setIsExpanded(true)}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fields: { gap: 12 },
+  row: { flexDirection: 'row', gap: 12 },
+  wide: { flex: 1 },
+  narrow: { width: 96 },
+  link: { marginVertical: -8 },
+});

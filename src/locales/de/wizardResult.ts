@@ -1,0 +1,102 @@
+export const wizardResult = {
+  result: {
+    title: 'Ihre Miete kann sinken',
+    selfSentTitle: 'Ihr Anspruch beim Versand',
+    selfSentText:
+      'Berechnet auf den {{date}}, den Tag Ihres Begehrens. Weitere Schreiben nennen diesen Mietzins und dieses Datum. Ein anderes Datum können Sie unten wählen.',
+    monthlySaving: 'Ihre Ersparnis pro Monat',
+    yearlySaving: 'Pro Jahr',
+    newRent: 'Neue Miete',
+    effectiveDate: 'Ab',
+    rate: 'Tieferer Referenzzins',
+    inflation: 'Teuerung',
+    inflationDetail: '{{share}}\u00a0% von Index {{cpiBase}} → {{cpiCurrent}}',
+    costs: 'Kostensteigerung',
+    costsDetail_one: '{{rate}}\u00a0% pro Jahr, {{count}} Monat',
+    costsDetail_other: '{{rate}}\u00a0% pro Jahr, {{count}} Monate',
+    net: 'Ihre Miete ändert um',
+    balance: 'Saldo',
+    sendBy: 'Bis {{date}} senden',
+    sendToday: 'Heute senden',
+    lowerRentFrom: 'Tiefere Miete ab {{date}}',
+    assumedDates: 'Falls auf jedes Monatsende kündbar',
+    chosenDate: 'Für das gewählte Datum',
+    termEnd: 'Auf das Ende der festen Dauer',
+    noticeTerms: '{{count}} Monate Frist · {{dates}}',
+    withoutCosts: 'Ohne Kostenpauschale wären es {{amount}}.',
+    defencesLink: 'Was kann die Vermieterschaft einwenden?',
+    price: 'Brief mit A-Post: {{price}}',
+    payback_one: 'Schon im ersten Monat wieder eingespart',
+    payback_other: 'Nach {{count}} Monaten wieder eingespart',
+    defences: 'Nicht eingerechnet',
+    defencesSummary: 'Vorbehalte, Mehrleistungen, ungenügende Rendite, Ortsüblichkeit',
+    officialData: 'Offizielle Zahlen',
+    officialDataDetail: 'Zinssatz Stand {{date}}, Index {{month}}',
+    distantDate:
+      'Es eilt nicht. Zinssatz und Preise können sich noch ändern. Sie können auch kurz vor dem {{date}} erneut prüfen.',
+    submit: 'Brief erstellen · {{price}}',
+    footnote: 'Zinssatz Stand {{date}}. Keine Rechtsberatung.',
+    confirmRate: {
+      title: 'Welcher Zinssatz steht bei Ihnen?',
+      text: 'Aus Ihrem Datum haben wir {{rate}} angenommen. Das ergäbe keinen Anspruch. Mietzinse werden aber oft Monate vorher festgelegt, zu einem früheren Satz. Sehen Sie in der letzten Anzeige oder im Vertrag nach.',
+      prefilled: 'Galt an Ihrem Datum',
+      alternative: 'Galt in den Monaten davor',
+      submit: '{{rate}} bestätigen',
+    },
+    missingCpi: {
+      title: 'Dieser Index ist noch nicht veröffentlicht',
+      text: 'Für {{month}} gibt es keinen offiziellen Landesindex, und Senkli schätzt nie. Der neueste ist {{newestMonth}}.',
+    },
+    changeEntries: 'Angaben ändern',
+  },
+  noClaim: {
+    rateUnchanged: {
+      title: 'Zurzeit kein Anspruch',
+      text: 'Ihr Mietzins beruht bereits auf dem heutigen Referenzzinssatz von {{currentRate}}. Sobald er sinkt, können Sie eine Senkung verlangen.',
+    },
+    rateHigher: {
+      title: 'Zurzeit kein Anspruch',
+      text: 'Ihr Mietzins beruht auf {{baseRate}}, und der heutige Referenzzinssatz ist höher: {{currentRate}}. Ein Begehren könnte eine Erhöhung auslösen.',
+    },
+    offsetsExceedReduction: {
+      title: 'Die Teuerung überwiegt',
+      text: 'Der Zinssatz ist gesunken, doch die Vermieterschaft darf die Teuerung verrechnen. Auch ohne Kostenpauschale bleibt kein Anspruch.',
+    },
+    costsExceedReduction: {
+      title: 'Nur die Pauschale steht im Weg',
+      text: 'Ohne Kostenpauschale sparen Sie {{amount}} pro Monat. Sie steht in keinem Gesetz, und Sie dürfen Belege verlangen. Weist die Vermieterschaft höhere Kosten nach, gehen Sie vielleicht leer aus.',
+    },
+    claimWithoutCosts: 'Ohne Pauschale verlangen',
+    adviceTitle: 'Was Sie tun können',
+    stepped: {
+      title: 'Kein Anspruch während der Staffelung',
+      text: 'Solange die vereinbarte Staffelung läuft, wirkt sich der Referenzzinssatz nicht auf Ihren Mietzins aus.',
+      advice:
+        'Fragen Sie einige Monate vor Ablauf beim Mieterverband nach. Prüfen Sie danach erneut als gewöhnlichen Vertrag.',
+    },
+    fixedTerm: {
+      title: 'Kein Anspruch bei befristetem Vertrag',
+      text: 'Eine Senkung gilt ab dem nächsten Kündigungstermin. Ihr Vertrag hat bis zu seinem Ende keinen.',
+      advice:
+        'Sprechen Sie den tieferen Zinssatz bei einer Verlängerung an. Verlängert sich Ihr Vertrag von selbst, wählen Sie «Mit Mindestdauer».',
+    },
+    subsidised: {
+      title: 'Eine Behörde bestimmt Ihren Mietzins',
+      text: 'Das Recht auf Herabsetzung gilt nicht für Wohnungen, die gefördert sind und deren Mietzins kontrolliert wird.',
+      advice:
+        'Bitten Sie die Stelle, die Ihren Mietzins kontrolliert, um eine Überprüfung. Ihr Vertrag oder Ihre Gemeinde nennt sie.',
+    },
+    luxury: {
+      title: 'Kein Anspruch bei Luxuswohnungen',
+      text: 'Der Schutz vor missbräuchlichen Mietzinsen gilt nicht für luxuriöse Wohnungen und Häuser ab sechs Wohnräumen.',
+      advice:
+        'Grösse allein ist kein Luxus. Ist Ihre Wohnung nur gross, prüfen Sie sie als gewöhnlichen Vertrag. Sonst bleibt das Gespräch mit der Vermieterschaft.',
+    },
+    holiday: {
+      title: 'Kein Anspruch bei Ferienwohnungen',
+      text: 'Die Regeln für Wohnräume gelten nicht für Ferienwohnungen, die für höchstens drei Monate gemietet werden.',
+      advice:
+        'Mieten Sie länger, prüfen Sie als gewöhnlichen Vertrag. Sonst kann nur die Vermieterschaft einem tieferen Preis zustimmen.',
+    },
+  },
+};
