@@ -1,5 +1,6 @@
 import type { EndpointRequest } from '../../utils/api/endpoints';
 import type { DevicePushToken } from '../../utils/api/pushSchema';
+import { retentionDayCounts } from '../../utils/api/retention';
 import type { RentCase } from '../../utils/case/caseSchema';
 import { createSerialQueue } from '../../utils/createSerialQueue';
 import { countDays, type IsoDate } from '../../utils/dates/isoDate';
@@ -10,12 +11,11 @@ import type { AppServices } from '../createAppServices';
 /** Exists while the server may hold an installation. Its value is the last confirmed upload. */
 const UPLOAD_KEY = 'uploadedInstallation';
 const UNCONFIRMED_UPLOAD = 'unconfirmed';
-/** By then a letter has been delivered or returned. */
-const MAILING_EVENT_DAY_COUNT = 90;
 
-const enqueueTask = createSerialQueue();
+/** "Delete all data" runs in this queue too, so that no upload interleaves with it. */
+export const enqueueInstallationTask = createSerialQueue();
 
-export interface InstallationSyncOptions {
+interface InstallationSyncOptions {
   language: Language;
   /** Uploads even what the server has confirmed, because it may have deleted the token since. */
   isForced?: boolean;
@@ -29,7 +29,7 @@ export function isMailingPushExpected(cases: readonly RentCase[], today: IsoDate
       ({ order, letterDate }) =>
         order !== null &&
         order.paymentStatus !== 'failed' &&
-        countDays(letterDate, today) <= MAILING_EVENT_DAY_COUNT,
+        countDays(letterDate, today) <= retentionDayCounts.installationWithoutAlert,
     ),
   );
 }
@@ -71,10 +71,11 @@ export async function syncInstallation(
   services: AppServices,
   { language, isForced = false, pushToken: reportedToken }: InstallationSyncOptions,
 ): Promise<void> {
-  if (!(await isPushNeeded(services))) return enqueueTask(() => removeInstallation(services));
+  if (!(await isPushNeeded(services)))
+    return enqueueInstallationTask(() => removeInstallation(services));
   // Outside the queue, because iOS answers only once the phone is online.
   const pushToken = reportedToken ?? (await services.pushChannel.registerDevice());
-  return enqueueTask(async () => {
+  return enqueueInstallationTask(async () => {
     if (!(await isPushNeeded(services))) return;
     const { isRateAlertEnabled } = services.settingsStore.state.getState();
     await uploadInstallation(services, { language, isRateAlertEnabled, pushToken }, isForced);

@@ -27,7 +27,8 @@ function toIcsEvent({ id, date, title, description }: AllDayEvent, now: Date): I
     alarms: [
       {
         action: 'DISPLAY',
-        description: title,
+        // The library does not escape this field, so it holds no user text.
+        description: 'Senkli',
         trigger: { type: 'relative', value: { before: true, hours: ALARM_LEAD_HOUR_COUNT } },
       },
     ],
