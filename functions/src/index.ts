@@ -1,0 +1,3 @@
+export * from './entries/data';
+export * from './entries/orders';
+export * from './entries/push';

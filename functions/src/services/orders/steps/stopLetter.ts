@@ -1,0 +1,37 @@
+import type { OrderContext } from '../OrderContext';
+import type { PartnerLetter } from '../PostalPartner';
+import { isAwaitingHandover, type OrderRecord } from '../record/OrderRecord';
+import { updateOrder } from '../record/orderStore';
+import { syncLetter } from './syncLetter';
+
+/** Deleting a letter in production might only hide it, so it is never taken as a cancellation. */
+function isDeletable({ state, canDelete }: PartnerLetter): boolean {
+  return canDelete && ['validating', 'valid', 'refused', 'onHold'].includes(state);
+}
+
+function isUnstoppable(letter: PartnerLetter): boolean {
+  const isInTransition = letter.state === 'validating' || letter.state === 'cancelling';
+  return !isInTransition && !letter.canCancel && !isDeletable(letter);
+}
+
+/** Asks the partner to stop a paid letter. Only the state read afterwards can end the order. */
+export async function stopLetter(
+  context: OrderContext,
+  paymentId: string,
+  letterId: string,
+  letterBeforeStop: PartnerLetter,
+): Promise<OrderRecord> {
+  if (letterBeforeStop.canCancel) await context.postalPartner.cancelLetter(letterId);
+  else if (isDeletable(letterBeforeStop)) await context.postalPartner.deleteLetter(letterId);
+
+  const { order, letter } = await syncLetter(context, paymentId, letterId);
+  if (!isAwaitingHandover(order) || !isUnstoppable(letter)) return order;
+  if (order.mailingStatus !== 'cancelling') {
+    const fields = { paymentId, partnerStatus: letter.rawStatus, stopReason: order.stopReason };
+    context.logger.logAlert('mailingStuck', 'A stuck letter cannot be cancelled', fields);
+    return order;
+  }
+  return updateOrder(context, paymentId, ({ mailingStatus }) =>
+    mailingStatus === 'cancelling' ? { mailingStatus: 'queued', stopReason: null } : {},
+  );
+}
