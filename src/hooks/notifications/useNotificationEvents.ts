@@ -6,12 +6,9 @@ import type { NotificationEvent } from '../../services/push/PushChannel';
 import { recordTap } from '../../services/push/recordTap';
 import type { NotificationData } from '../../utils/api/pushSchema';
 import type { RentCase } from '../../utils/case/caseSchema';
-import { getCaseStatus } from '../../utils/progress/caseStatus';
 import { useServices } from '../app/useServices';
-import { useToday } from '../app/useToday';
 import { useRefreshOfficialData } from '../officialData/useOfficialData';
-import { useRefreshOrders } from '../send/useRefreshOrders';
-import { useOpenWizard } from '../wizard/useOpenWizard';
+import { useRefreshOrders } from '../send/useOrders';
 
 function findTargetCase(cases: RentCase[], data: NotificationData): RentCase | undefined {
   if (data.type === 'rateDrop') return undefined;
@@ -24,16 +21,13 @@ function findTargetCase(cases: RentCase[], data: NotificationData): RentCase | u
 /** Refreshes what a push hints at, and opens the case of a tapped notification. */
 export function useNotificationEvents(): void {
   const { pushChannel, keyValueStore, caseStore } = useServices();
-  const today = useToday();
   const refreshOrders = useRefreshOrders();
   const refreshOfficialData = useRefreshOfficialData();
-  const { resumeCase } = useOpenWizard();
 
   function openTarget(data: NotificationData) {
     const rentCase = findTargetCase(caseStore.state.getState().cases, data);
-    if (rentCase && getCaseStatus(rentCase, today) !== 'draft') return resetToCase(rentCase.id);
-    navigationRef.dispatch(StackActions.popTo('Home'));
-    if (rentCase) resumeCase(rentCase.id);
+    if (rentCase) resetToCase(rentCase.id);
+    else navigationRef.dispatch(StackActions.popTo('Home'));
   }
 
   const handleEvent = useEffectEvent(async ({ kind, notificationId, data }: NotificationEvent) => {
