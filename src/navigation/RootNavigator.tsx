@@ -18,7 +18,7 @@ export function RootNavigator({ onReady }: { onReady: () => void }) {
   }, [colors]);
   return (
     <NavigationContainer ref={navigationRef} theme={theme} onReady={onReady}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={{ headerShown: false, freezeOnBlur: true }}>
         {renderCaseScreens()}
         {renderWizardScreens()}
         {renderSendScreens()}

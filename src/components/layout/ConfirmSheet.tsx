@@ -15,6 +15,7 @@ interface ConfirmSheetProps {
   isLoading?: boolean;
   onConfirm: () => void;
   onClose: () => void;
+  onDismissed?: () => void;
   children?: ReactNode;
 }
 

@@ -3,16 +3,22 @@ import { useFonts } from 'expo-font';
 import { useEffect } from 'react';
 import { deleteOrphanedFiles } from '../../services/storage/deleteOrphanedFiles';
 import { fontAssets } from '../../theme/fontAssets';
+import { useRestoreOfficialData } from '../officialData/useOfficialData';
 import { useServices } from './useServices';
 
 /** Loads the fonts and the stored data, and then hides the splash screen. It awaits no request. */
 export function useStartup(): { status: 'pending' | 'error' | 'success'; retryStartup(): void } {
   const services = useServices();
+  const restoreOfficialData = useRestoreOfficialData();
   const [areFontsLoaded, fontError] = useFonts(fontAssets);
   const storedData = useQuery({
     queryKey: ['startup'],
     queryFn: () =>
-      Promise.all([services.caseStore.loadCases(), services.settingsStore.loadSettings()]),
+      Promise.all([
+        services.caseStore.loadCases(),
+        services.settingsStore.loadSettings(),
+        restoreOfficialData(),
+      ]),
     staleTime: 'static',
   });
   const status = areFontsLoaded || fontError ? storedData.status : 'pending';

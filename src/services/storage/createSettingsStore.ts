@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { createSerialQueue } from '../../utils/createSerialQueue';
+import { isoDateSchema } from '../../utils/dates/isoDate';
 import { languages } from '../../utils/language';
 import type { KeyValueStore } from './KeyValueStore';
 
@@ -11,10 +12,20 @@ const settingsSchema = v.object({
   /** Null follows the device's language. */
   language: v.nullable(v.picklist(languages)),
   isRateAlertEnabled: v.boolean(),
+  /** The `validSince` of the rate that was in force when the alert was turned on. */
+  rateAlertValidSince: v.nullable(isoDateSchema),
+  /** The `validSince` of the drop whose "You may file again" card was closed. */
+  dismissedRateValidSince: v.nullable(isoDateSchema),
 });
 export type Settings = v.InferOutput<typeof settingsSchema>;
 
-const defaultSettings: Settings = { schemaVersion: 1, language: null, isRateAlertEnabled: false };
+const defaultSettings: Settings = {
+  schemaVersion: 1,
+  language: null,
+  isRateAlertEnabled: false,
+  rateAlertValidSince: null,
+  dismissedRateValidSince: null,
+};
 const storedSettingsSchema = v.fallback(
   v.pipe(v.string(), v.parseJson(), settingsSchema),
   defaultSettings,
