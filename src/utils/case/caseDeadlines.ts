@@ -85,3 +85,10 @@ export function isAnswerAccepted(answer: Answer | null): boolean {
 export function isCaseSettled({ answer, conciliation, closedDate }: RentCase): boolean {
   return closedDate !== null || isAnswerAccepted(answer) || Boolean(conciliation?.outcome);
 }
+
+/** Returns the filing deadline, passed or not, unless the case is settled or has been filed. */
+export function getOpenFilingDeadline(rentCase: RentCase): IsoDate | null {
+  const isFiled = Boolean(getFilingDate(rentCase) ?? rentCase.conciliation?.hearingDate);
+  if (isFiled || isCaseSettled(rentCase)) return null;
+  return getCaseDeadlines(rentCase)?.filingDeadline ?? null;
+}

@@ -1,0 +1,140 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useFormat } from '../../locales/useFormat';
+import type { RentCase } from '../../utils/case/caseSchema';
+import type { IsoDate } from '../../utils/dates/isoDate';
+import { buildTimeline } from '../../utils/progress/timeline';
+import type { TimelineEvent, TimelineEventKind } from '../../utils/progress/timelineEvent';
+import { AppText } from '../ui/AppText';
+import { Card } from '../ui/Card';
+import { LinkButton } from '../ui/LinkButton';
+import { TimelineMarker, type ConnectorKind, type MarkerKind } from './TimelineMarker';
+import { useTimelineTexts } from './useTimelineTexts';
+
+const reminderKinds: TimelineEventKind[] = ['day30Reminder', 'day60Reminder'];
+const problemKinds: TimelineEventKind[] = ['returned', 'failed', 'cancelled'];
+/** From this text scale on, the date moves above the title to leave it the width. */
+const STACKED_FONT_SCALE = 1.3;
+
+function getMarkerKind(event: TimelineEvent, isNext: boolean): MarkerKind {
+  if (event.state === 'upcoming') return isNext ? 'next' : 'future';
+  if (event.kind === 'newRent' || event.kind === 'hearing') return 'done';
+  if (event.state === 'elapsed') return 'elapsed';
+  return problemKinds.includes(event.kind) ? 'problem' : 'done';
+}
+
+function getConnectorKind(followingEvent: TimelineEvent | undefined): ConnectorKind {
+  if (!followingEvent) return 'none';
+  return followingEvent.state === 'upcoming' ? 'future' : 'past';
+}
+
+interface TimelineProps {
+  rentCase: RentCase;
+  today: IsoDate;
+  onTrackLetter: (trackingNumber: string) => void;
+}
+
+export function Timeline({ rentCase, today, onTrackLetter }: TimelineProps) {
+  const { t } = useTranslation();
+  const getTexts = useTimelineTexts(rentCase);
+  const events = buildTimeline(rentCase, today);
+  const nextEvent = events.find(
+    ({ kind, state }) => state === 'upcoming' && !reminderKinds.includes(kind),
+  );
+  return (
+    <Card>
+      <View role="list" aria-label={t('cases.timeline.label')}>
+        {events.map((event, index) => (
+          <TimelineRow
+            key={index}
+            event={event}
+            {...getTexts(event)}
+            today={today}
+            marker={getMarkerKind(event, event === nextEvent)}
+            connector={getConnectorKind(events[index + 1])}
+            onTrackLetter={onTrackLetter}
+          />
+        ))}
+      </View>
+    </Card>
+  );
+}
+
+interface TimelineRowProps extends Omit<TimelineProps, 'rentCase'> {
+  event: TimelineEvent;
+  title: string;
+  caption?: string;
+  marker: MarkerKind;
+  connector: ConnectorKind;
+}
+
+function TimelineRow({ event, title, caption, today, onTrackLetter, ...line }: TimelineRowProps) {
+  const { t } = useTranslation();
+  const { formatDate } = useFormat();
+  const isStacked = useWindowDimensions().fontScale >= STACKED_FONT_SCALE;
+  const isReminder = reminderKinds.includes(event.kind);
+  const isThisYear = event.date.slice(0, 4) === today.slice(0, 4);
+  const trackingNumber = event.kind === 'handedOver' && event.letter?.order.trackingNumber;
+  const date = (
+    <AppText
+      aria-hidden
+      variant="secondary"
+      color="textSecondary"
+      style={!isStacked && styles.date}
+    >
+      {formatDate(event.date, isThisYear ? 'short' : 'medium')}
+    </AppText>
+  );
+
+  return (
+    <View role="listitem" style={styles.row}>
+      {!isStacked && date}
+      <TimelineMarker kind={line.marker} connector={line.connector} isSmall={isReminder} />
+      <View style={[styles.content, line.connector !== 'none' && !trackingNumber && styles.spaced]}>
+        <View
+          accessible
+          aria-label={[formatDate(event.date), title, caption].filter(Boolean).join(', ')}
+        >
+          {isStacked && date}
+          {isReminder ? (
+            <AppText variant="secondary" color="textSecondary" style={styles.reminder}>
+              {title}
+            </AppText>
+          ) : (
+            <AppText weight="semibold">{title}</AppText>
+          )}
+          {caption ? (
+            <AppText variant="secondary" color="textSecondary">
+              {caption}
+            </AppText>
+          ) : null}
+          {trackingNumber ? (
+            <AppText variant="secondary" color="textSecondary" selectable>
+              {trackingNumber}
+            </AppText>
+          ) : null}
+        </View>
+        {trackingNumber ? (
+          <View style={styles.link}>
+            <LinkButton
+              role="link"
+              variant="secondary"
+              label={t('cases.timeline.track')}
+              onPress={() => onTrackLetter(trackingNumber)}
+            />
+          </View>
+        ) : null}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: 12 },
+  date: { width: 60, flexShrink: 0, marginRight: -4, paddingTop: 2 },
+  content: { flex: 1 },
+  spaced: { paddingBottom: 12 },
+  reminder: { paddingTop: 2 },
+  // The link's touch target overlaps the text above, which is not pressable.
+  link: { marginTop: -12 },
+});

@@ -1,0 +1,51 @@
+import { valibotResolver } from '@hookform/resolvers/valibot';
+import type { Resolver } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import {
+  createAnswerFormSchema,
+  getAnswerFormValues,
+  type AnswerFormError,
+  type AnswerFormValues,
+  type AnswerSubmission,
+} from '../../utils/answers/answerForm';
+import { recordAnswer } from '../../utils/answers/recordAnswer';
+import type { RentCase } from '../../utils/case/caseSchema';
+import type { IsoDate } from '../../utils/dates/isoDate';
+import { getPreviousRentCents, getRequestedRent } from '../../utils/progress/agreedRent';
+import { useDraftForm } from '../app/useDraftForm';
+import { useToday } from '../app/useToday';
+import { useFormValues } from '../app/useFormValues';
+
+export function useAnswerForm(rentCase: RentCase, sentDate: IsoDate) {
+  const { t } = useTranslation();
+  const schema = createAnswerFormSchema({
+    sentDate,
+    today: useToday(),
+    previousRentCents: getPreviousRentCents(rentCase),
+    requestedRent: rentCase.selfSentRequest ? null : getRequestedRent(rentCase),
+  });
+  const { form, saveSubmission } = useDraftForm({
+    rentCase,
+    formName: 'answer',
+    defaultValues: getAnswerFormValues(rentCase),
+    // The form holds the fields of all variants, and the schema reads those of the chosen one.
+    resolver: valibotResolver(schema) as Resolver<AnswerFormValues, unknown, AnswerSubmission>,
+  });
+  const { errors } = form.formState;
+
+  function getError(name: keyof AnswerFormValues) {
+    const code = errors[name]?.message as AnswerFormError | undefined;
+    return code && t(`cases.answer.errors.${code}`);
+  }
+
+  return {
+    ...useFormValues(form),
+    getError,
+    submitAnswer: (onSaved: (submission: AnswerSubmission) => void) =>
+      form.handleSubmit(async (submission) => {
+        const isSaved = await saveSubmission((storedCase) => recordAnswer(storedCase, submission));
+        if (isSaved) onSaved(submission);
+      })(),
+    removeAnswer: () => saveSubmission((storedCase) => ({ ...storedCase, answer: null })),
+  };
+}

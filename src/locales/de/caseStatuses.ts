@@ -1,0 +1,126 @@
+import type { Catalogue } from '../Catalogue';
+
+export const caseStatuses: Catalogue['cases']['statuses'] = {
+  draft: {
+    badge: 'Noch nicht gesendet',
+    nextStep: 'Sie sind am Zug. Stellen Sie den Brief fertig, wir drucken und versenden ihn.',
+  },
+  noClaim: {
+    badge: 'Zurzeit kein Anspruch',
+    nextStep:
+      'Ihre Angaben bleiben gespeichert. Gibt Ihnen ein tieferer Zinssatz einen Anspruch, sehen Sie es hier.',
+  },
+  paymentPending: {
+    badge: 'Zahlung offen',
+    nextStep: 'Sie sind am Zug. Der Brief wird versandt, sobald er bezahlt ist.',
+  },
+  failed: {
+    badge: 'Versand gescheitert',
+    nextStep:
+      'Sie sind am Zug. Ihre Vermieterschaft hat nichts erhalten. Senden Sie den Brief erneut.',
+  },
+  cancelled: {
+    badge: 'Storniert',
+    nextStep:
+      'Ihre Vermieterschaft hat nichts erhalten. Sie können den Brief ändern und erneut senden.',
+  },
+  returnedWrongAddress: {
+    badge: 'Falsche Adresse',
+    nextStep:
+      'Sie sind am Zug. Senden Sie ein neues Begehren an die richtige Adresse. Dafür gelten neue Termine.',
+  },
+  queued: {
+    badge: 'Im Druckauftrag',
+    nextStep: 'Unser Postpartner ist am Zug. Wir melden uns, sobald Ihr Brief bei der Post ist.',
+  },
+  handedOver: {
+    badge: 'Bei der Post',
+    nextStep: 'Die Post ist am Zug. Die 30 Tage Ihrer Vermieterschaft beginnen mit der Zustellung.',
+  },
+  awaitingResponse: {
+    badge: 'Warten auf Antwort',
+    nextStep:
+      'Ihre Vermieterschaft ist am Zug. Erfassen Sie jede Antwort sofort: Sie kann Ihre Frist verkürzen.',
+  },
+  returnedNotCollected: {
+    badge: 'Nicht abgeholt',
+    nextStep:
+      'Ihre Vermieterschaft ist am Zug. Der Brief kann als zugestellt gelten, Ihre Fristen bleiben also bestehen.',
+  },
+  returnedUnknown: {
+    badge: 'Zurückgekommen',
+    nextStep:
+      'Sie sind am Zug. Prüfen Sie die Adresse. War sie falsch, senden Sie ein neues Begehren. War sie richtig, kann der Brief als zugestellt gelten, und diese Frist läuft.',
+  },
+  noAnswer: {
+    badge: 'Noch keine Antwort',
+    nextStep:
+      'Sie sind am Zug. Die Antwortfrist ist abgelaufen. Beantragen Sie rechtzeitig die Schlichtung, sonst verfällt dieses Begehren.',
+  },
+  partial: {
+    badge: 'Teilweise angenommen',
+    nextStep:
+      'Sie sind am Zug. Nehmen Sie das Angebot an, oder beantragen Sie für den Rest rechtzeitig die Schlichtung.',
+  },
+  refused: {
+    badge: 'Abgelehnt',
+    nextStep:
+      'Sie sind am Zug. Beantragen Sie rechtzeitig die Schlichtung, sonst verfällt dieses Begehren.',
+  },
+  filingLate: {
+    badge: 'Vielleicht noch rechtzeitig',
+    nextStep:
+      'Das sichere Datum ist vorbei, die gesetzliche Frist kann aber einige Tage später enden. Drucken und unterschreiben Sie das Schlichtungsgesuch und geben Sie es heute auf.',
+  },
+  filingMissed: {
+    badge: 'Frist abgelaufen',
+    nextStep:
+      'Nur dieses Begehren ist verfallen. Sie können auf den nächsten Kündigungstermin ein neues senden.',
+  },
+  filingQueued: {
+    badge: 'Gesuch im Druckauftrag',
+    nextStep:
+      'Unser Postpartner ist am Zug. Ihr Gesuch zählt, sobald es bei der Post ist. Wir melden uns dann.',
+  },
+  filed: {
+    badge: 'Gesuch eingereicht',
+    nextStep: 'Die Behörde ist am Zug. Sie lädt beide Seiten zu einer Verhandlung ein.',
+  },
+  hearingScheduled: {
+    badge: 'Verhandlung angesetzt',
+    nextStep: 'Sie sind am Zug. Erscheinen Sie persönlich, mit dem Mietvertrag und allen Briefen.',
+  },
+  awaitingOutcome: {
+    badge: 'Verhandlung vorbei',
+    nextStep:
+      'Erfassen Sie das Ergebnis. Lesen Sie auch das Schreiben der Behörde: Es kann eine kurze Frist setzen.',
+  },
+  accepted: {
+    badge: 'Angenommen',
+    nextStep:
+      'Bewahren Sie die Antwort beim Mietvertrag auf. Die nächste Prüfung geht von diesem Mietzins aus.',
+  },
+  agreement: {
+    badge: 'Einigung erzielt',
+    nextStep:
+      'Bewahren Sie den Vergleich beim Mietvertrag auf. Die nächste Prüfung geht von diesem Mietzins aus.',
+  },
+  noAgreement: {
+    badge: 'Keine Einigung',
+    nextStep:
+      'Sie sind am Zug. Das Schreiben der Behörde nennt Ihre Möglichkeiten und eine kurze Frist. Lassen Sie sich sofort beraten, wenn Sie weitermachen wollen.',
+  },
+  withdrawn: {
+    badge: 'Zurückgezogen',
+    nextStep: 'Dieses Begehren ist beendet. Ihr Mietzins bleibt gleich.',
+  },
+  replaced: {
+    badge: 'Ersetzt',
+    nextStep: 'Sie haben ein neues Begehren begonnen. In diesem Fall bleiben die früheren Briefe.',
+  },
+  closed: {
+    badge: 'Abgeschlossen',
+    nextStep:
+      'Sie erhalten zu diesem Fall keine Erinnerungen. Die Briefe bleiben auf diesem Telefon.',
+  },
+};

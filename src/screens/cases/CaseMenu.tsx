@@ -1,0 +1,66 @@
+import { useNavigation } from '@react-navigation/native';
+import Archive from 'lucide-react-native/icons/archive';
+import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import MailOpen from 'lucide-react-native/icons/mail-open';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Scale from 'lucide-react-native/icons/scale';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useCaseTitle } from '../../components/cases/useCaseTitle';
+import { MenuSheet, type MenuItem } from '../../components/layout/MenuSheet';
+import { IconButton } from '../../components/ui/IconButton';
+import type { RootNavigation } from '../../navigation/Stack';
+import { getMenuActions, type MenuAction } from '../../utils/progress/caseActions';
+import type { CaseSummary } from '../../utils/progress/caseSummary';
+import { DeleteCaseSheet } from '../send/DeleteCaseSheet';
+import { CloseCaseSheet } from './CloseCaseSheet';
+
+/** The header's button with the menu and the confirmations that it opens. */
+export function CaseMenu({ summary }: { summary: CaseSummary }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation<RootNavigation>();
+  const [openSheet, setOpenSheet] = useState<'menu' | 'close' | 'delete' | null>(null);
+  const { rentCase } = summary;
+  const title = useCaseTitle(rentCase);
+  const params = { caseId: rentCase.id };
+  const closeSheet = () => setOpenSheet(null);
+
+  const items: Record<MenuAction, Omit<MenuItem, 'title'>> = {
+    recordAnswer: { icon: MailOpen, onPress: () => navigation.navigate('Answer', params) },
+    recordFiling: {
+      icon: Scale,
+      onPress: () => navigation.navigate('ConciliationProgress', params),
+    },
+    editSelfSent: { icon: Pencil, onPress: () => navigation.navigate('SelfSentRequest', params) },
+    openHelp: { icon: CircleQuestionMark, onPress: () => navigation.navigate('Help') },
+    closeCase: { icon: Archive, onPress: () => setOpenSheet('close') },
+    deleteCase: { icon: Trash, tone: 'error', onPress: () => setOpenSheet('delete') },
+  };
+
+  return (
+    <>
+      <IconButton
+        icon={Ellipsis}
+        label={t('cases.detail.menu')}
+        onPress={() => setOpenSheet('menu')}
+      />
+      <MenuSheet
+        isVisible={openSheet === 'menu'}
+        title={title}
+        items={getMenuActions(summary).map((action) => ({
+          title: t(`cases.detail.actions.${action}`),
+          ...items[action],
+        }))}
+        onClose={closeSheet}
+      />
+      <CloseCaseSheet rentCase={rentCase} isVisible={openSheet === 'close'} onClose={closeSheet} />
+      <DeleteCaseSheet
+        rentCase={rentCase}
+        isVisible={openSheet === 'delete'}
+        onClose={closeSheet}
+      />
+    </>
+  );
+}

@@ -1,0 +1,65 @@
+import { getCaseDeadlines, getOpenFilingDeadline } from '../case/caseDeadlines';
+import type { CaseSummary, SummaryStatus } from './caseSummary';
+
+export type CaseAction =
+  | 'continueDraft'
+  | 'viewResult'
+  | 'sendAgain'
+  | 'recordAnswer'
+  | 'checkOffer'
+  | 'sendFollowUp'
+  | 'prepareFiling'
+  | 'recordHearing'
+  | 'recordOutcome'
+  | 'viewOutcome'
+  | 'startNewRequest'
+  | 'openSuccessor'
+  | 'reopenCase';
+
+/** The buttons of Case Detail. The first is the primary one. */
+export const actionsByStatus: Record<SummaryStatus, CaseAction[]> = {
+  draft: ['continueDraft'],
+  noClaim: ['viewResult'],
+  paymentPending: ['continueDraft'],
+  failed: ['sendAgain'],
+  cancelled: ['sendAgain'],
+  returnedWrongAddress: ['startNewRequest'],
+  queued: [],
+  handedOver: ['recordAnswer', 'sendFollowUp'],
+  awaitingResponse: ['recordAnswer', 'sendFollowUp'],
+  returnedNotCollected: ['recordAnswer', 'sendFollowUp'],
+  returnedUnknown: ['startNewRequest', 'recordAnswer'],
+  noAnswer: ['sendFollowUp', 'recordAnswer'],
+  partial: ['checkOffer', 'sendFollowUp'],
+  refused: ['sendFollowUp'],
+  filingLate: ['prepareFiling', 'startNewRequest'],
+  filingMissed: ['startNewRequest'],
+  filingQueued: [],
+  filed: ['recordHearing'],
+  hearingScheduled: ['recordOutcome'],
+  awaitingOutcome: ['recordOutcome'],
+  accepted: [],
+  agreement: [],
+  noAgreement: ['viewOutcome'],
+  withdrawn: ['startNewRequest'],
+  replaced: ['openSuccessor'],
+  closed: ['reopenCase'],
+};
+
+export type MenuAction =
+  'recordAnswer' | 'recordFiling' | 'editSelfSent' | 'openHelp' | 'closeCase' | 'deleteCase';
+
+/** Returns the menu of Case Detail: the rarer actions that have no button in this status. */
+export function getMenuActions({ rentCase, status }: CaseSummary): MenuAction[] {
+  const isOpenRequest = getCaseDeadlines(rentCase) !== null && status !== 'closed';
+  const hasAnswerButton = actionsByStatus[status].includes('recordAnswer');
+  const actions: (MenuAction | false)[] = [
+    isOpenRequest && !rentCase.answer && !hasAnswerButton && status !== 'queued' && 'recordAnswer',
+    getOpenFilingDeadline(rentCase) !== null && status !== 'queued' && 'recordFiling',
+    rentCase.selfSentRequest !== null && 'editSelfSent',
+    'openHelp',
+    (isOpenRequest || status === 'returnedWrongAddress') && 'closeCase',
+    'deleteCase',
+  ];
+  return actions.filter((action) => action !== false);
+}
