@@ -3,8 +3,8 @@ import type { Catalogue } from '../Catalogue';
 export const officialData: Catalogue['officialData'] = {
   hero: {
     title: 'Referenzzinssatz',
-    caption: 'Publiziert am {{date}} · seit {{month}}',
-    staleCaption: 'Publiziert am {{date}} · seither möglicherweise geändert',
+    caption: 'Publiziert {{date}} · seit {{month}}',
+    staleCaption: 'Publiziert {{date}} · eventuell überholt',
   },
   chart: {
     description:
@@ -22,8 +22,8 @@ export const officialData: Catalogue['officialData'] = {
       'Der Zinssatz konnte nicht geprüft werden. Prüfen Sie Ihre Verbindung und versuchen Sie es erneut.',
   },
   stale: {
-    title: 'Der Zinssatz hat sich möglicherweise geändert',
-    text: 'Am {{date}} war eine neue Publikation fällig. Senkli versendet kein Herabsetzungsbegehren, bis diese Zahl vorliegt.',
+    title: 'Der Zinssatz kann sich geändert haben',
+    text: 'Am {{date}} war eine neue Publikation fällig. Senkli versendet Begehren erst, wenn diese Zahl vorliegt.',
   },
   history: {
     title: 'Zinsverlauf',
@@ -33,7 +33,7 @@ export const officialData: Catalogue['officialData'] = {
     nextPublicationToday: 'Heute, etwa um 8 Uhr',
     stepsBelow_one: '{{count}} Stufe unter Ihrem Satz',
     stepsBelow_other: '{{count}} Stufen unter Ihrem Satz',
-    stepsBelowText: 'Ihre Prüfung zeigt die Ersparnis nach Teuerung und Kosten.',
+    stepsBelowText: 'Auch Teuerung und Kosten zählen.',
     notBelow: 'Nicht unter Ihrem Satz',
     notBelowText: 'Ein neuer Anspruch entsteht erst unter {{rate}}.',
     changes: 'Alle Änderungen',
@@ -52,14 +52,14 @@ export const officialData: Catalogue['officialData'] = {
       text: 'Senkli ist ein privater Dienst und von jeder Behörde unabhängig. Die hier genannten Stellen haben ihn weder geprüft noch empfohlen.',
     },
     advice: {
-      title: 'Keine Rechtsberatung',
+      title: 'Keine Rechts\u00adberatung',
       text: 'Senkli rechnet mit Ihren Angaben und beurteilt Ihren Fall nicht. Rat erhalten Sie kostenlos bei Ihrer Schlichtungsbehörde oder bei einem Mieterverband.',
     },
     figures: {
       title: 'Amtliche Zahlen',
       text: 'Genau wie publiziert, nie geschätzt oder umgerechnet.',
       rateStatus: '{{rate}} · Stand: {{date}}',
-      cpi: 'Landesindex der Konsumentenpreise',
+      cpi: 'Landesindex der Konsumenten\u00adpreise',
       cpiCredit: 'Quelle: Bundesamt für Statistik (BFS), Landesindex der Konsumentenpreise',
       cpiStatus: 'Neuster Monat: {{month}}',
     },
@@ -68,32 +68,32 @@ export const officialData: Catalogue['officialData'] = {
       title: 'Bundesrecht',
       version: 'SR {{number}} · Stand: {{date}}',
       OR: {
-        name: 'Obligationenrecht',
+        name: 'Obligationen\u00adrecht',
         text: 'Ihr Anspruch auf Herabsetzung und seine Fristen ({{citation}})',
       },
       VMWG: {
-        name: 'Mietrechtsverordnung',
+        name: 'Mietrechts\u00adverordnung',
         text: 'Wie Zinssatz ({{rateCitation}}) und Teuerung ({{inflationCitation}}) die Miete ändern',
       },
       ZPO: {
-        name: 'Zivilprozessordnung',
+        name: 'Zivilprozess\u00adordnung',
         text: 'Das Schlichtungsverfahren',
       },
     },
     practice: {
       title: 'Örtliche Praxis',
       text: 'Diese Werte stehen in keinem Gesetz. Sie können sie in Ihrer Prüfung ändern.',
-      costs: 'Pauschale für Kostensteigerungen',
+      costs: 'Kosten\u00adpauschale',
       costsCredit: 'Quelle: Zürcher Gerichte',
       lucerneCosts: 'Pauschale in Luzern',
       lucerneCostsCredit: 'Quelle: Schlichtungsbehörde Luzern',
-      terminationDates: 'Ortsübliche Kündigungstermine',
+      terminationDates: 'Ortsübliche Kündigungs\u00adtermine',
       terminationDatesCredit:
         'Aus nicht amtlichen Quellen zusammengestellt. Ihr Mietvertrag geht vor.',
     },
     directories: {
       title: 'Verzeichnisse',
-      authorities: 'Schlichtungsbehörden',
+      authorities: 'Schlichtungs\u00adbehörden',
       postcodes: 'Postleitzahlen und Ortschaften',
       postcodesCredit:
         'Quelle: Bundesamt für Landestopografie swisstopo, amtliches Ortschaftenverzeichnis',

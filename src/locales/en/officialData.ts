@@ -2,7 +2,7 @@ export const officialData = {
   hero: {
     title: 'Reference rate',
     caption: 'Published {{date}} · since {{month}}',
-    staleCaption: 'Published {{date}} · may have changed since',
+    staleCaption: 'Published {{date}} · may have changed',
   },
   chart: {
     description: 'Chart: the reference rate went from {{firstRate}} in {{firstYear}} to {{rate}}.',
@@ -28,7 +28,7 @@ export const officialData = {
     nextPublicationToday: 'Today, at about 8 a.m.',
     stepsBelow_one: '{{count}} step below your rate',
     stepsBelow_other: '{{count}} steps below your rate',
-    stepsBelowText: 'Your check shows the saving after inflation and costs.',
+    stepsBelowText: 'Inflation and costs count too.',
     notBelow: 'Not below your rate',
     notBelowText: 'A new claim needs a rate below {{rate}}.',
     changes: 'All changes',

@@ -4,7 +4,7 @@ export const officialData: Catalogue['officialData'] = {
   hero: {
     title: 'Taux d’intérêt de référence',
     caption: 'Publié le {{date}} · depuis {{month}}',
-    staleCaption: 'Publié le {{date}} · a pu changer depuis',
+    staleCaption: 'Publié le {{date}} · a pu changer',
   },
   chart: {
     description:
@@ -31,7 +31,7 @@ export const officialData: Catalogue['officialData'] = {
     nextPublicationToday: 'Aujourd’hui, vers 8 heures',
     stepsBelow_one: '{{count}} palier sous votre taux',
     stepsBelow_other: '{{count}} paliers sous votre taux',
-    stepsBelowText: 'Votre calcul indique l’économie après renchérissement et frais.',
+    stepsBelowText: 'Le renchérissement et les frais comptent aussi.',
     notBelow: 'Pas inférieur à votre taux',
     notBelowText: 'Une nouvelle demande suppose un taux inférieur à {{rate}}.',
     changes: 'Tous les changements',

@@ -4,7 +4,7 @@ export const officialData: Catalogue['officialData'] = {
   hero: {
     title: 'Tasso d’interesse di riferimento',
     caption: 'Pubblicazione: {{date}} · da {{month}}',
-    staleCaption: 'Pubblicazione: {{date}} · potrebbe essere cambiato',
+    staleCaption: 'Pubblicazione: {{date}} · forse cambiato',
   },
   chart: {
     description:
@@ -31,7 +31,7 @@ export const officialData: Catalogue['officialData'] = {
     nextPublicationToday: 'Oggi, verso le 8',
     stepsBelow_one: '{{count}} scatto sotto il suo tasso',
     stepsBelow_other: '{{count}} scatti sotto il suo tasso',
-    stepsBelowText: 'La sua verifica mostra il risparmio dopo rincaro e costi.',
+    stepsBelowText: 'Contano anche rincaro e costi.',
     notBelow: 'Non inferiore al suo tasso',
     notBelowText: 'Una nuova richiesta presuppone un tasso inferiore a {{rate}}.',
     changes: 'Tutte le variazioni',
