@@ -16,6 +16,7 @@ interface ConfirmSheetProps {
   onConfirm: () => void;
   onClose: () => void;
   onDismissed?: () => void;
+  /** Warnings. They come before `text`, so that they are visible at large text sizes too. */
   children?: ReactNode;
 }
 
@@ -49,8 +50,8 @@ export function ConfirmSheet({
         </>
       }
     >
-      <AppText color="textSecondary">{text}</AppText>
       {children}
+      <AppText color="textSecondary">{text}</AppText>
     </Sheet>
   );
 }

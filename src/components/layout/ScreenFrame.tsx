@@ -1,3 +1,4 @@
+import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
@@ -5,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStylesHook } from '../../theme/createStylesHook';
 import { MAX_CONTENT_WIDTH, spacing } from '../../theme/metrics';
 import { AppText } from '../ui/AppText';
+import { Icon } from '../ui/Icon';
 
 export interface ScreenFrameProps {
   header?: ReactNode;
@@ -12,6 +14,7 @@ export interface ScreenFrameProps {
   footer?: ReactNode;
   /** One short line below `footer`. */
   footnote?: string;
+  footnoteIcon?: LucideIcon;
   onFooterLayout?: (height: number) => void;
   children: ReactNode;
 }
@@ -21,6 +24,7 @@ export function ScreenFrame({
   header,
   footer,
   footnote,
+  footnoteIcon,
   onFooterLayout,
   children,
 }: ScreenFrameProps) {
@@ -40,14 +44,17 @@ export function ScreenFrame({
             >
               {footer}
               {footnote ? (
-                <AppText
-                  variant="caption"
-                  color="textSecondary"
-                  align="center"
-                  maxFontSizeMultiplier={1.4}
-                >
-                  {footnote}
-                </AppText>
+                <View style={styles.footnote}>
+                  {footnoteIcon && <Icon icon={footnoteIcon} size={14} />}
+                  <AppText
+                    variant="caption"
+                    color="textSecondary"
+                    align="center"
+                    maxFontSizeMultiplier={1.4}
+                  >
+                    {footnote}
+                  </AppText>
+                </View>
               ) : null}
             </View>
           </KeyboardStickyView>
@@ -60,6 +67,7 @@ export function ScreenFrame({
 const useStyles = createStylesHook((colors) => ({
   background: { flex: 1, backgroundColor: colors.background },
   column: { flex: 1, width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
+  footnote: { flexDirection: 'row', justifyContent: 'center', alignItems: 'center', gap: 6 },
   footer: {
     gap: 8,
     paddingTop: 12,

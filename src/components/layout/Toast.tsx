@@ -7,7 +7,7 @@ import { Notice } from '../ui/Notice';
 const TOAST_DURATION_MS = 6000;
 
 interface Toast {
-  tone: 'success' | 'error';
+  tone: 'success' | 'warning' | 'error';
   text: string;
 }
 

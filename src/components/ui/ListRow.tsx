@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Tone } from '../../theme/colors';
 import { minHeights } from '../../theme/metrics';
+import { useIsTextLarge } from '../../theme/useIsTextLarge';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { IconTile } from './IconTile';
@@ -32,9 +33,10 @@ export function ListRow({
   onPress,
   isExternal = false,
 }: ListRowProps) {
+  const isTextLarge = useIsTextLarge();
   const content = (
     <>
-      {icon && <IconTile icon={icon} tone={tone} />}
+      {icon && !isTextLarge && <IconTile icon={icon} tone={tone} />}
       <View style={styles.texts}>
         <AppText weight="semibold" color={tone === 'error' ? 'error' : 'text'}>
           {title}

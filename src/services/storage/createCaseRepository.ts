@@ -5,6 +5,8 @@ import type { Cipher } from './Cryptography';
 import type { KeyValueStore } from './KeyValueStore';
 
 const KEY_PREFIX = 'case:';
+/** On Android, one value above 2 MB makes every read that includes it fail. */
+const MAX_RECORD_LENGTH = 1_900_000;
 
 export interface StoredCases {
   cases: RentCase[];
@@ -50,7 +52,11 @@ export function createCaseRepository(keyValueStore: KeyValueStore, vault: Vault)
       // Validated here too, so that a record which could not be read back never replaces a good one.
       const json = JSON.stringify(v.parse(caseSchema, rentCase));
       const cipher = await vault.getCipher();
-      await keyValueStore.setValue(KEY_PREFIX + rentCase.id, await cipher.encryptText(json));
+      const record = await cipher.encryptText(json);
+      if (record.length > MAX_RECORD_LENGTH) {
+        throw new RangeError(`record.length=${record.length} exceeds ${MAX_RECORD_LENGTH}`);
+      }
+      await keyValueStore.setValue(KEY_PREFIX + rentCase.id, record);
     },
 
     deleteCase: (caseId) => keyValueStore.deleteValues([KEY_PREFIX + caseId]),
