@@ -19,7 +19,7 @@ export const createGermanWording: CreateWording = (claim, selectForm) => ({
     rate: 'Referenzzinssatz',
     rateDetail: `Senkung von ${claim.baseRate} auf ${claim.currentRate} (Art.\u00a013 VMWG)`,
     inflation: 'Teuerung',
-    inflationDetail: `${claim.inflationShare} der Veränderung des Landesindexes der Konsumentenpreise von ${claim.cpiBase} (${claim.cpiBaseMonth}) auf ${claim.cpiCurrent} (${claim.cpiCurrentMonth}), Basis ${claim.cpiIndexBaseMonth} = 100 (Art.\u00a016 VMWG)`,
+    inflationDetail: `${claim.inflationShare} der Veränderung des Landesindexes (LIK) von ${claim.cpiBase} (${claim.cpiBaseMonth}) auf ${claim.cpiCurrent} (${claim.cpiCurrentMonth}), Basis ${claim.cpiIndexBaseMonth}\u00a0=\u00a0100 (Art.\u00a016 VMWG)`,
     costs: 'Kostenpauschale',
     costsDetail: `${claim.costRate} pro Jahr für ${claim.costMonthCount} ${claim.costMonthCount === 1 ? 'Monat' : 'Monate'}`,
     total: 'Total',

@@ -20,7 +20,7 @@ export const createEnglishWording: CreateWording = (claim, selectForm) => ({
     rate: 'Reference rate',
     rateDetail: `Fall from ${claim.baseRate} to ${claim.currentRate} (Art.\u00a013 of the lease ordinance)`,
     inflation: 'Inflation',
-    inflationDetail: `${claim.inflationShare} of the change in the Swiss consumer price index from ${claim.cpiBase} (${claim.cpiBaseMonth}) to ${claim.cpiCurrent} (${claim.cpiCurrentMonth}), base ${claim.cpiIndexBaseMonth} = 100 (Art.\u00a016 of the lease ordinance)`,
+    inflationDetail: `${claim.inflationShare} of the change in the Swiss consumer price index from ${claim.cpiBase} (${claim.cpiBaseMonth}) to ${claim.cpiCurrent} (${claim.cpiCurrentMonth}), base ${claim.cpiIndexBaseMonth}\u00a0=\u00a0100 (Art.\u00a016 of the lease ordinance)`,
     costs: 'Flat cost allowance',
     costsDetail: `${claim.costRate} a year for ${claim.costMonthCount} ${claim.costMonthCount === 1 ? 'month' : 'months'}`,
     total: 'Total',

@@ -19,7 +19,7 @@ export const createFrenchWording: CreateWording = (claim, selectForm) => ({
     rate: 'Taux de référence',
     rateDetail: `Baisse de ${claim.baseRate} à ${claim.currentRate} (art.\u00a013 OBLF)`,
     inflation: 'Renchérissement',
-    inflationDetail: `${claim.inflationShare} de la variation de l’indice suisse des prix à la consommation, de ${claim.cpiBase} (${claim.cpiBaseMonth}) à ${claim.cpiCurrent} (${claim.cpiCurrentMonth}), base ${claim.cpiIndexBaseMonth} = 100 (art.\u00a016 OBLF)`,
+    inflationDetail: `${claim.inflationShare} de la variation de l’indice des prix (IPC), de ${claim.cpiBase} (${claim.cpiBaseMonth}) à ${claim.cpiCurrent} (${claim.cpiCurrentMonth}), base ${claim.cpiIndexBaseMonth}\u00a0=\u00a0100 (art.\u00a016 OBLF)`,
     costs: 'Forfait de coûts',
     costsDetail: `${claim.costRate} par an pendant ${claim.costMonthCount} mois`,
     total: 'Total',
@@ -34,7 +34,7 @@ export const createFrenchWording: CreateWording = (claim, selectForm) => ({
   request: {
     subject: 'Demande de baisse de loyer',
     legalBasis:
-      'En vertu des art.\u00a0270a CO et 13 OBLF, il en résulte l’adaptation suivante\u00a0:',
+      'En vertu des art.\u00a0270a CO et 13\u00a0OBLF, il en résulte l’adaptation suivante\u00a0:',
     demand: `${selectForm('Je vous prie', 'Nous vous prions')} de réduire le loyer mensuel net de ${claim.oldRent} à ${claim.newRent} dès le ${claim.effectiveDate} ou, à défaut, pour le prochain terme de résiliation possible.`,
     answer: `${selectForm('Je vous remercie de me', 'Nous vous remercions de nous')} répondre par écrit dans les 30 jours suivant la réception de ce courrier (art.\u00a0270a al.\u00a02 CO) et de motiver un éventuel refus, total ou partiel.`,
   },

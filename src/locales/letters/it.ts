@@ -29,7 +29,7 @@ export const createItalianWording: CreateWording = (claim, selectForm) => ({
     rate: 'Tasso di riferimento',
     rateDetail: `Riduzione ${prependArticle('dal', claim.baseRate)} ${prependArticle('al', claim.currentRate)} (art.\u00a013 OLAL)`,
     inflation: 'Rincaro',
-    inflationDetail: `${claim.inflationShare} della variazione dell’indice nazionale dei prezzi al consumo da ${claim.cpiBase} (${claim.cpiBaseMonth}) a ${claim.cpiCurrent} (${claim.cpiCurrentMonth}), base ${claim.cpiIndexBaseMonth} = 100 (art.\u00a016 OLAL)`,
+    inflationDetail: `${claim.inflationShare} della variazione dell’indice dei prezzi (IPC) da ${claim.cpiBase} (${claim.cpiBaseMonth}) a ${claim.cpiCurrent} (${claim.cpiCurrentMonth}), base ${claim.cpiIndexBaseMonth}\u00a0=\u00a0100 (art.\u00a016 OLAL)`,
     costs: 'Forfait per i costi',
     costsDetail: `${claim.costRate} all’anno per ${claim.costMonthCount} ${claim.costMonthCount === 1 ? 'mese' : 'mesi'}`,
     total: 'Totale',
@@ -43,7 +43,8 @@ export const createItalianWording: CreateWording = (claim, selectForm) => ({
   },
   request: {
     subject: 'Richiesta di riduzione della pigione',
-    legalBasis: 'In virtù degli art.\u00a0270a CO e 13 OLAL ne risulta il seguente adeguamento:',
+    legalBasis:
+      'In virtù degli art.\u00a0270a CO e 13\u00a0OLAL ne risulta il seguente adeguamento:',
     demand: `Vi ${selectForm('chiedo', 'chiediamo')} di ridurre la pigione netta mensile da ${claim.oldRent} a ${claim.newRent} a partire ${prependArticle('dal', claim.effectiveDate)} o, altrimenti, per la prossima scadenza di disdetta possibile.`,
     answer: `Vi ${selectForm('prego di rispondermi', 'preghiamo di risponderci')} per iscritto entro 30 giorni dal ricevimento (art.\u00a0270a cpv.\u00a02 CO) e di motivare un eventuale rifiuto, totale o parziale. Vi ${selectForm('ringrazio', 'ringraziamo')} sin d’ora.`,
   },

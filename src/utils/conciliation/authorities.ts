@@ -48,6 +48,17 @@ export function findAuthorities(address: { postcode: string; city: string }): Au
   return [...new Set(findAddressLocalities(address).flatMap(findLocalityAuthorities))];
 }
 
+/** Returns the municipalities of a rental address that `authority` is recorded to serve. */
+export function listServedMunicipalities(
+  authority: Authority,
+  address: { postcode: string; city: string },
+): string[] {
+  const served = findAddressLocalities(address).filter(({ bfsNumber }) =>
+    authority.bfsNumbers.includes(bfsNumber),
+  );
+  return [...new Set(served.map(({ municipality }) => municipality))];
+}
+
 /** Proceedings run in the authority's language (ZPO 129). A bilingual one takes the tenant's. */
 export function selectAuthority(
   { id, canton, address, languages, requiresAddressCheck }: Authority,

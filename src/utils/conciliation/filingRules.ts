@@ -1,6 +1,6 @@
 import { maxPageCounts } from '../api/endpoints';
-import { getCaseDeadlines, type CaseDeadlines } from '../case/caseDeadlines';
-import { getRequestTerms } from '../case/caseLetters';
+import { getCaseDeadlines, getFilingDate, type CaseDeadlines } from '../case/caseDeadlines';
+import { findActiveLetter, getRequestTerms } from '../case/caseLetters';
 import type { RentCase } from '../case/caseSchema';
 import type { IsoDate } from '../dates/isoDate';
 import { addWorkingDays } from '../dates/workingDays';
@@ -12,16 +12,28 @@ const INK_ONLY_CANTONS = ['BS', 'ZG', 'LU'];
 const MAILING_RESERVE_WORKING_DAY_COUNT = 5;
 const FILING_LETTER_PAGE_COUNT = 2;
 
-export type FilingTiming = 'tooEarly' | 'inTime' | 'mayStillBeInTime' | 'missed';
+/** True for a paid filing that is queued or was posted, and has not come back. */
+export function isFilingMailed(rentCase: RentCase): boolean {
+  const letter = findActiveLetter(rentCase, 'conciliation');
+  return letter !== undefined && letter.order.mailingStatus !== 'returned';
+}
 
-export function getFilingTiming(deadlines: CaseDeadlines, today: IsoDate): FilingTiming {
+export type FilingTiming = 'tooEarly' | 'inTime' | 'mayStillBeInTime' | 'missed' | 'filed';
+
+/** A queued filing is not yet `filed`: it counts once it has reached Swiss Post. */
+export function getFilingTiming(
+  rentCase: RentCase,
+  deadlines: CaseDeadlines,
+  today: IsoDate,
+): FilingTiming {
+  if (getFilingDate(rentCase)) return 'filed';
   if (today > deadlines.lateFilingDeadline) return 'missed';
   if (today > deadlines.filingDeadline) return 'mayStillBeInTime';
   return today < deadlines.firstFilingDate ? 'tooEarly' : 'inTime';
 }
 
 /** A reason for which Senkli does not mail a filing, however complete it is. */
-export type MailingRestriction = 'inkRequired' | 'deadlineNear' | 'tooEarly' | 'tooManyPages';
+type MailingRestriction = 'inkRequired' | 'deadlineNear' | 'tooEarly' | 'tooManyPages';
 
 export function countSetPages({ enclosures }: Filing): number {
   return enclosures.reduce(
@@ -52,7 +64,7 @@ export function canMailConciliation(rentCase: RentCase, today: IsoDate): boolean
   return findMailingRestriction(getFiling(rentCase), deadlines, today) === null;
 }
 
-export type MissingDetail = 'authority' | 'addressCheck' | 'landlord' | 'phoneNumber';
+type MissingDetail = 'authority' | 'addressCheck' | 'landlord' | 'phoneNumber';
 export type MissingItem = MissingDetail | 'lease' | 'ownRequest';
 
 /** Returns what the letter itself lacks. A PDF needs all of it; a Word file can be completed later. */

@@ -1,7 +1,7 @@
 import type { RentCase } from '../case/caseSchema';
-import type { Conciliation } from '../case/conciliationSchema';
 import type { Signature } from '../case/signatureSchema';
 import { buildConciliationLetter } from '../letters/buildConciliationLetter';
+import { changeConciliation } from './changeConciliation';
 import { getFiling } from './filing';
 
 /** What the tenants put their names to: the recipient and the body, without date and enclosures. */
@@ -20,16 +20,16 @@ export function getFilingSignatures(rentCase: RentCase): (Signature | null)[] {
   return claimantNames.map((_name, index) => signatures[index] ?? null);
 }
 
-/** Returns the `signing` record with the signature at `claimantIndex` replaced. */
-export function replaceFilingSignature(
+/** Null clears the signature at `claimantIndex`. */
+export function recordFilingSignature(
   rentCase: RentCase,
   claimantIndex: number,
   signature: Signature | null,
-): Conciliation['signing'] {
-  return {
-    signedText: getSignedText(rentCase),
-    signatures: getFilingSignatures(rentCase).map((existing, index) =>
-      index === claimantIndex ? signature : existing,
-    ),
-  };
+): RentCase {
+  const signatures = getFilingSignatures(rentCase).map((existing, index) =>
+    index === claimantIndex ? signature : existing,
+  );
+  return changeConciliation(rentCase, {
+    signing: { signedText: getSignedText(rentCase), signatures },
+  });
 }

@@ -20,6 +20,18 @@ export function getGroupPhotos(photos: readonly Photo[], group: PhotoGroup): Pho
   return photos.filter((photo) => photo.group === group);
 }
 
+export function countFreePages(photos: readonly Photo[], group: PhotoGroup): number {
+  return maxPhotoCounts[group] - getGroupPhotos(photos, group).length;
+}
+
+/** Throws if the photo's group is full. */
+export function appendPhoto(photos: readonly Photo[], photo: Photo): Photo[] {
+  if (countFreePages(photos, photo.group) <= 0) {
+    throw new RangeError(`group ${photo.group} already has ${maxPhotoCounts[photo.group]} photos`);
+  }
+  return [...photos, photo];
+}
+
 /** Turns the photo with `photoId` a quarter clockwise. */
 export function rotatePhoto(photos: readonly Photo[], photoId: string): Photo[] {
   return photos.map((photo) =>

@@ -18,7 +18,7 @@ function createStyleSheet(): string {
 @page { size: A4; margin: 0 }
 * { margin: 0; padding: 0 }
 html { -webkit-text-size-adjust: none; text-size-adjust: none }
-body { font: 10pt/1.3 Helvetica, Arial, sans-serif; color: #000; overflow-wrap: break-word; font-variant-ligatures: none }
+body { font: 10pt/1.34 Helvetica, Arial, sans-serif; color: #000; overflow-wrap: break-word; font-variant-ligatures: none }
 section { position: relative; padding: ${toPageWidthPercent(18)} ${right} 0 ${left} }
 section + section { page-break-before: always }
 section.first { padding-top: ${toPageWidthPercent(BODY_TOP_MILLIMETRES)} }
@@ -30,7 +30,7 @@ section.sheet { padding-top: ${toPageWidthPercent(10)}; font-weight: bold }
 .dispatch { display: flex; justify-content: space-between; margin-bottom: 1.3em }
 h1 { font-size: 1.2em; margin-bottom: 0.15em }
 h2 { font-size: 1em; margin-top: 1.1em }
-p, table, ol { margin-top: 0.75em }
+p, table, ol { margin-top: 0.85em }
 .reference { margin-bottom: 1.2em }
 ol { padding-left: 1.8em }
 li + li { margin-top: 0.3em }
@@ -40,20 +40,20 @@ td { vertical-align: baseline }
 .calculation td { padding: 0.15em 0 }
 .calculation .label { width: 22% }
 .calculation .detail { font-size: 0.87em }
-.calculation .value { width: 18%; text-align: right; white-space: nowrap }
+.calculation .value { width: 16%; text-align: right; white-space: nowrap }
 .calculation .total td { border-top: 0.5pt solid #000; padding-bottom: 0.55em }
 .calculation .total:last-child td { padding-bottom: 0 }
 .total .label, .total .value { font-weight: bold }
 .parties td { padding-bottom: 0.5em }
 .parties .label { width: 24%; padding-right: 2%; font-size: 0.9em; font-weight: bold }
-.signers { display: flex; margin-top: 0.5em; page-break-inside: avoid }
+.signers { display: flex; margin-top: 1.1em; page-break-inside: avoid }
 .signer { flex: 0 1 31%; min-width: 0; font-size: 0.9em; line-height: 1.2 }
 .signer + .signer { margin-left: 3.5% }
 .signer svg { display: block; width: 100%; height: 4.4em; margin-bottom: 0.4em; padding-bottom: 0.3em; border-bottom: 0.5pt solid #000; overflow: visible }
 .enclosures { font-size: 0.9em; margin-top: 1.8em }
 .enclosures li + li { margin-top: 0 }
 body.dense { font-size: 9pt; line-height: 1.22 }
-.dense .sender { padding-top: ${toPageWidthPercent(10)}; font-size: 7.5pt }
+.dense .sender { padding-top: ${toPageWidthPercent(9)}; font-size: 7pt; line-height: 1.12 }
 .dense .sender div:first-child { font-weight: normal }`;
 }
 

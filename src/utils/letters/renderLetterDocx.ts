@@ -29,18 +29,23 @@ import type { LetterBlock, LetterContent } from './LetterContent';
 const pageMargins = { top: 18, right: 19, bottom: 18, left: recipientBox.left };
 const TEXT_WIDTH_MILLIMETRES = 210 - pageMargins.left - pageMargins.right;
 
-function createAddressRow(lines: string[], heightMillimetres: number): TableRow {
+function createAddressRow(paragraph: Paragraph, heightMillimetres: number): TableRow {
   return new TableRow({
     height: { value: convertMillimetersToTwip(heightMillimetres), rule: HeightRule.ATLEAST },
-    children: [new TableCell({ children: [createLines(lines)] })],
+    children: [new TableCell({ children: [paragraph] })],
   });
 }
 
 /** Rows of fixed height keep the recipient in the envelope's window while the text is edited. */
 function createOpening(content: LetterContent): (Paragraph | Table)[] {
   const addressRows = [
-    createAddressRow(content.senderLines, recipientBox.top - pageMargins.top),
-    createAddressRow(formatRecipientLines(content.recipientAddress), 30),
+    createAddressRow(createLines(content.senderLines), recipientBox.top - pageMargins.top),
+    createAddressRow(
+      createLines(formatRecipientLines(content.recipientAddress), {
+        indent: { right: convertMillimetersToTwip(TEXT_WIDTH_MILLIMETRES - recipientBox.width) },
+      }),
+      30,
+    ),
   ];
   const rightTabStop = {
     type: TabStopType.RIGHT,

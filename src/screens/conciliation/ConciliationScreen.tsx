@@ -1,0 +1,40 @@
+import { useTranslation } from 'react-i18next';
+import { FilingSteps } from '../../components/conciliation/FilingSteps';
+import { TimingNotice } from '../../components/conciliation/TimingNotice';
+import { Header } from '../../components/layout/Header';
+import { Screen } from '../../components/layout/Screen';
+import { Notice } from '../../components/ui/Notice';
+import { useToday } from '../../hooks/app/useToday';
+import { getFilingTiming, isFilingMailed } from '../../utils/conciliation/filingRules';
+import { MailRouteCard, PrintRouteCard, stepRoutes } from './FilingRouteCards';
+import { MissedFilingScreen } from './MissedFilingScreen';
+import { withFiling, type FilingScreenProps } from './withFiling';
+
+function FilingOverview(props: FilingScreenProps<'Conciliation'>) {
+  const { navigation, rentCase, filing, deadlines } = props;
+  const { t } = useTranslation();
+  const timing = getFilingTiming(rentCase, deadlines, useToday());
+  const isMailed = isFilingMailed(rentCase);
+  if (timing === 'missed') return <MissedFilingScreen {...props} />;
+  return (
+    <Screen
+      header={<Header title={t('conciliation.header')} onBack={navigation.goBack} />}
+      title={t('conciliation.title')}
+      introduction={t('conciliation.introduction')}
+    >
+      <TimingNotice timing={timing} deadlines={deadlines} />
+      {isMailed && timing !== 'filed' && (
+        <Notice tone="accent" text={t('conciliation.timing.queued')} />
+      )}
+      <FilingSteps
+        filing={filing}
+        hasAnswer={rentCase.answer !== null}
+        onOpen={(step) => navigation.navigate(stepRoutes[step], { caseId: rentCase.id })}
+      />
+      <PrintRouteCard {...props} />
+      {timing !== 'filed' && !isMailed && <MailRouteCard {...props} />}
+    </Screen>
+  );
+}
+
+export const ConciliationScreen = withFiling(FilingOverview);
