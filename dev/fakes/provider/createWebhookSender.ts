@@ -1,7 +1,9 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
 const DELIVERY_TIMEOUT_MS = 30_000;
 
 /** Sends the webhook, with a fresh signature, and returns the HTTP status or 0. Repeatable. */
-export type DeliverWebhook = () => Promise<number>;
+type DeliverWebhook = () => Promise<number>;
 
 export function createWebhookSender(
   webhookUrl: string,
@@ -25,10 +27,10 @@ export function createWebhookSender(
 
   return {
     /** Never rejects. A held or refused webhook is kept for `takeUndeliveredWebhooks`. */
-    async sendWebhook(body: string): Promise<void> {
+    async sendWebhook(body: string, delayMs = 0): Promise<void> {
       const deliverWebhook = () => postWebhook(body);
       if (isHolding) return void undelivered.push(deliverWebhook);
-      const delivery = deliverWebhook();
+      const delivery = delayMs > 0 ? sleep(delayMs).then(deliverWebhook) : deliverWebhook();
       activeDeliveries.add(delivery);
       if ((await delivery) !== 200) undelivered.push(deliverWebhook);
       activeDeliveries.delete(delivery);

@@ -2,6 +2,9 @@ import { createFakeId } from '../provider/createFakeId';
 
 export const STRIPE_VERSION = '2026-12-16.endive';
 
+/** The webhook for an API call arrives after that call's response, as it does from Stripe. */
+const API_EVENT_DELAY_MS = 250;
+
 export interface Session {
   id: string;
   status: 'open' | 'complete' | 'expired';
@@ -59,20 +62,20 @@ export function toSessionResource(session: Session, isIntentExpanded = false) {
 /** The sessions and refunds of the fake account, and the events that their changes cause. */
 export function createStripeAccount(
   getNow: () => Date,
-  sendWebhook: (body: string) => Promise<void>,
+  sendWebhook: (body: string, delayMs: number) => Promise<void>,
 ) {
   const sessions = new Map<string, Session>();
   const refunds: Refund[] = [];
   const settings: { refundStatus: Refund['status'] } = { refundStatus: 'succeeded' };
 
-  function emitEvent(type: string, object: object) {
+  function emitEvent(type: string, object: object, delayMs = 0) {
     const event = { id: createFakeId('evt'), object: 'event', api_version: STRIPE_VERSION };
-    return sendWebhook(JSON.stringify({ ...event, type, data: { object } }, null, 2));
+    return sendWebhook(JSON.stringify({ ...event, type, data: { object } }, null, 2), delayMs);
   }
 
   function expireSession(session: Session) {
     session.status = 'expired';
-    void emitEvent('checkout.session.expired', toSessionResource(session));
+    void emitEvent('checkout.session.expired', toSessionResource(session), API_EVENT_DELAY_MS);
   }
 
   function findSession(sessionId = '') {
@@ -114,7 +117,7 @@ export function createStripeAccount(
       metadata,
     };
     refunds.push(refund);
-    void emitEvent('refund.created', refund);
+    void emitEvent('refund.created', refund, API_EVENT_DELAY_MS);
     return refund;
   }
 

@@ -39,7 +39,9 @@ export async function startFakeStripe(options: FakeStripeOptions) {
     const signature = hmac.update(`${timestamp}.${body}`).digest('hex');
     return { 'Stripe-Signature': `t=${timestamp},v1=${signature},v0=legacy` };
   });
-  const account = createStripeAccount(getNow, (body) => webhooks.sendWebhook(body));
+  const account = createStripeAccount(getNow, (body, delayMs) =>
+    webhooks.sendWebhook(body, delayMs),
+  );
   const faults = createFaultInjector<StripeOperation>();
   const { defineOperation, forgetIdempotencyKeys } = createOperationFactory<StripeOperation>({
     getNow,

@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { createLetterPdf } from './support/createLetterPdf';
-import { DAY_MS, endStates, MINUTE_MS, setUpOrders } from './support/setUpOrders';
+import { DAY_MS, MINUTE_MS } from './support/durations';
+import { endStates, setUpOrders } from './support/setUpOrders';
 
 test('a paid letter is queued although the app never calls again', async () => {
   const orders = await setUpOrders();

@@ -7,7 +7,7 @@ import { DRAFT_SWEEP_DELAY_MS } from './orderLimits';
 import type { Envelope } from './PostalPartner';
 import { checkDailyQuota } from './record/dailyQuota';
 import { getDraftFileName, getProviderKey } from './record/orderIds';
-import { retryWhileLocked, runWithLock } from './record/orderLock';
+import { assertUnlocked, retryWhileLocked, runWithLock } from './record/orderLock';
 import type { OrderChanges, OrderRecord } from './record/OrderRecord';
 import { readOwnOrder, type OrderUpdate } from './record/orderStore';
 import { evictExcessDrafts } from './steps/evictExcessDrafts';
@@ -92,6 +92,7 @@ export async function createMailing(
   return retryWhileLocked(async () => {
     const order = await readOwnOrder(context, request.paymentId, ownerId);
     if (!needsUpload(order, content)) return order;
+    assertUnlocked(context, order);
     return runWithLock(context, order.paymentId, {
       claimStep: (current, transaction) => claimUpload(context, transaction, current, content),
       runStep: (claimedOrder) => uploadDraft(context, claimedOrder, content.pdf),

@@ -15,6 +15,8 @@ export const MIN_CHECKOUT_LIFETIME_MS = 31 * millisecondsInMinute;
 /** The time in which a new order must reach its payment page. */
 export const PREPARATION_TIMEOUT_MS = millisecondsInHour;
 export const HANDOVER_TIMEOUT_WORKING_DAY_COUNT = 2;
+/** The time after that timeout in which the partner must have confirmed the cancellation. */
+export const STOP_TIMEOUT_MS = 15 * millisecondsInMinute;
 /** The time after which an upload with an unknown outcome has either arrived or never will. */
 export const DRAFT_SWEEP_DELAY_MS = 10 * millisecondsInMinute;
 /** How long a handed-over letter is polled in case its webhooks were lost. */

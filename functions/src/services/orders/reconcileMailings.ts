@@ -3,16 +3,13 @@ import { advanceOrder } from './advanceOrder';
 import type { OrderContext } from './OrderContext';
 import { ProviderError } from './ProviderError';
 import { isLockConflict } from './record/orderLock';
+import type { OrderQueue } from './record/orderSchedule';
 import { getOrderCollection } from './record/orderStore';
 
 const CONCURRENCY = 8;
 
-// Orders with money or data at stake go first, so that a tracking backlog cannot delay them.
-// The batch sizes keep a run within Pingen's 300 requests per minute.
-const queues = [
-  { isTracking: false, batchSize: 150 },
-  { isTracking: true, batchSize: 250 },
-];
+// Sized for about 1,000 partner requests per run. Pingen allows 1,500 in five minutes.
+const batchSizes: Record<OrderQueue, number> = { payment: 150, cleanup: 150, tracking: 200 };
 
 async function reconcileOrder(context: OrderContext, paymentId: string): Promise<void> {
   try {
@@ -30,9 +27,9 @@ async function reconcileOrder(context: OrderContext, paymentId: string): Promise
 /** Finishes what a crash or a lost webhook left open, and ends what has timed out. */
 export async function reconcileMailings(context: OrderContext): Promise<void> {
   const nowMs = context.clock.getNow().getTime();
-  for (const { isTracking, batchSize } of queues) {
+  for (const [queue, batchSize] of Object.entries(batchSizes)) {
     const { docs } = await getOrderCollection(context)
-      .where('isTracking', '==', isTracking)
+      .where('queue', '==', queue)
       .where('nextCheckAtMs', '<=', nowMs)
       .orderBy('nextCheckAtMs')
       .limit(batchSize)

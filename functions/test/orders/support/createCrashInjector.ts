@@ -1,7 +1,5 @@
 import { AsyncLocalStorage } from 'node:async_hooks';
 
-export class CrashError extends Error {}
-
 /**
  * Simulates the death of a function instance. A step is one transaction or one provider call.
  * After the crash every further step of that invocation fails, so it cannot release its lock.
@@ -12,11 +10,11 @@ export function createCrashInjector() {
   async function runStep(executeStep: () => Promise<unknown>) {
     const invocation = invocations.getStore();
     if (!invocation) return executeStep();
-    if (invocation.remainingStepCount <= 0) throw new CrashError('The instance has crashed');
+    if (invocation.remainingStepCount <= 0) throw new Error('The instance has crashed');
     // Leaving the store keeps timers and sockets that the step creates out of this invocation.
     const result = await invocations.exit(executeStep);
     invocation.remainingStepCount -= 1;
-    if (invocation.remainingStepCount <= 0) throw new CrashError('The instance has crashed');
+    if (invocation.remainingStepCount <= 0) throw new Error('The instance has crashed');
     return result;
   }
 
@@ -29,9 +27,13 @@ export function createCrashInjector() {
         methods[name] = (...parameters) => runStep(() => method(...parameters));
       }
     },
-    /** Crashes `invoke` after its step number `stepCount`, if it has that many. */
-    crashAfterSteps<Result>(stepCount: number, invoke: () => Promise<Result>) {
-      return invocations.run({ remainingStepCount: stepCount }, invoke);
+    /** Crashes `invoke` after its step number `stepCount`. Returns false if it has fewer steps. */
+    async runWithCrash(stepCount: number, invoke: () => Promise<unknown>) {
+      const invocation = { remainingStepCount: stepCount };
+      await invocations.run(invocation, invoke).catch((error: unknown) => {
+        if (invocation.remainingStepCount > 0) throw error;
+      });
+      return invocation.remainingStepCount <= 0;
     },
   };
 }

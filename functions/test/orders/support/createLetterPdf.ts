@@ -5,6 +5,7 @@ const POINTS_PER_MM = 72 / 25.4;
 /** Returns a real PDF as base64. By default it is one A4 page with the address in the window. */
 export async function createLetterPdf({
   text = 'Sample letter',
+  recipientName = 'Muster Immobilien AG',
   pageCount = 1,
   pageSize = PageSizes.A4,
   addressTopMm = 62,
@@ -20,7 +21,7 @@ export async function createLetterPdf({
       lineHeight: 12,
       font,
     });
-  drawText('Muster Immobilien AG\nSeestrasse 12\n8002 Zürich', addressTopMm);
+  drawText(`${recipientName}\nSeestrasse 12\n8002 Zürich`, addressTopMm);
   drawText(text, 140);
   return document.saveAsBase64();
 }

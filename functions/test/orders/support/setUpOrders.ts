@@ -5,10 +5,6 @@ import { createLetterPdf } from './createLetterPdf';
 import { sampleEnvelope, samplePaymentRequest } from './orderFixtures';
 import { startOrderServer } from './startOrderServer';
 
-export const MINUTE_MS = 60_000;
-export const HOUR_MS = 60 * MINUTE_MS;
-export const DAY_MS = 24 * HOUR_MS;
-
 /** Starts the order server for one test, with the calls that the app and the payer make. */
 export async function setUpOrders(now?: string) {
   const server = await startOrderServer(now);

@@ -37,7 +37,7 @@ export async function startOrderServer(now?: string) {
       clock,
     }),
   };
-  const { instrumentMethods, crashAfterSteps } = createCrashInjector();
+  const { instrumentMethods, runWithCrash } = createCrashInjector();
   instrumentMethods(firestore, ['runTransaction']);
   for (const provider of Object.values(providers)) {
     instrumentMethods(
@@ -64,7 +64,7 @@ export async function startOrderServer(now?: string) {
     providers,
     stripe,
     pingen,
-    crashAfterSteps,
+    runWithCrash,
     listTasks,
     runTask,
     /** Does what the Firestore trigger does, for every staged task and the tasks that follow. */

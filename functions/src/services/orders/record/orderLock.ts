@@ -24,6 +24,11 @@ export function isLocked({ clock }: ServerContext, { lock }: OrderRecord): boole
   return lock !== null && lock.expiresAtMs > clock.getNow().getTime();
 }
 
+export function assertUnlocked(context: ServerContext, order: OrderRecord): void {
+  if (isLocked(context, order))
+    throw new ApiError('inProgress', `Order ${order.paymentId} is locked`);
+}
+
 export function isLockConflict(error: unknown): boolean {
   return error instanceof ApiError && error.code === 'inProgress';
 }
@@ -36,7 +41,7 @@ export async function runWithLock(
 ): Promise<OrderRecord> {
   const lockId = randomUUID();
   const claimedOrder = await updateOrder(context, paymentId, async (order, transaction) => {
-    if (isLocked(context, order)) throw new ApiError('inProgress', `Order ${paymentId} is locked`);
+    assertUnlocked(context, order);
     const changes = await step.claimStep(order, transaction);
     const expiresAtMs = context.clock.getNow().getTime() + LOCK_LIFETIME_SECONDS * 1000;
     return changes ? { ...changes, lock: { lockId, expiresAtMs } } : {};

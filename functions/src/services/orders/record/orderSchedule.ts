@@ -51,6 +51,19 @@ function getStatusCheckAtMs(order: OrderRecord): number | null {
   return isTracked || isRefundOpen ? getBackoffAtMs(MAX_WAIT_INTERVAL_MS) : null;
 }
 
+/** Separate queues keep a backlog of abandoned or tracked orders from delaying a payer's order. */
+export type OrderQueue = 'payment' | 'cleanup' | 'tracking';
+
+function getQueue({
+  paymentStatus,
+  mailingStatus,
+  stopReason,
+  checkoutUrl,
+}: OrderRecord): OrderQueue {
+  if (['queued', 'handedOver'].includes(mailingStatus) && !stopReason) return 'tracking';
+  return paymentStatus === 'paid' || checkoutUrl ? 'payment' : 'cleanup';
+}
+
 /** Returns the derived fields that `reconcileMailings` and the TTL policy query. */
 export function getScheduleFields(order: OrderRecord, nowMs: number) {
   const checkTimes = [getStatusCheckAtMs(order), order.draftSweepAtMs].filter(
@@ -61,7 +74,7 @@ export function getScheduleFields(order: OrderRecord, nowMs: number) {
     retentionMs[order.paymentStatus === 'paid' ? 'paidOrder' : 'unpaidOrder'];
   return {
     nextCheckAtMs: isFinished ? null : Math.min(...checkTimes),
-    isTracking: ['queued', 'handedOver'].includes(order.mailingStatus) && !order.stopReason,
+    queue: getQueue(order),
     expiresAt: isFinished ? new Date(nowMs + orderRetentionMs) : null,
   };
 }

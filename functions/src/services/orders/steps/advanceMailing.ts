@@ -1,4 +1,5 @@
 import type { OrderContext } from '../OrderContext';
+import { STOP_TIMEOUT_MS } from '../orderLimits';
 import { markSubmitted } from '../record/letterTransitions';
 import { getProviderKey } from '../record/orderIds';
 import { isAwaitingHandover, type OrderRecord } from '../record/OrderRecord';
@@ -31,11 +32,18 @@ export async function advanceMailing(
 
   const { order: syncedOrder, letter } = await syncLetter(context, paymentId, letterId);
   let order = syncedOrder;
-  if (isAwaitingHandover(order) && context.clock.getNow().getTime() >= getTimeoutAtMs(order)) {
+  const overdueMs = context.clock.getNow().getTime() - getTimeoutAtMs(order);
+  if (isAwaitingHandover(order) && overdueMs >= 0) {
     order = await updateOrder(context, paymentId, (current) => requestStop(current, 'timedOut'));
   }
   if (order.mailingStatus === 'draft' && !order.stopReason && letter.state === 'valid') {
     order = await sendDraft(context, order, letterId);
   }
-  return order.stopReason ? stopLetter(context, paymentId, letterId, letter) : order;
+  if (order.stopReason) order = await stopLetter(context, paymentId, letterId, letter);
+
+  if (isAwaitingHandover(order) && overdueMs >= STOP_TIMEOUT_MS) {
+    const fields = { paymentId, partnerStatus: letter.rawStatus };
+    context.logger.logAlert('mailingStuck', 'An overdue letter cannot be cancelled', fields);
+  }
+  return order;
 }

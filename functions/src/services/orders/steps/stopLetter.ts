@@ -1,6 +1,6 @@
 import type { OrderContext } from '../OrderContext';
 import type { PartnerLetter } from '../PostalPartner';
-import { isAwaitingHandover, type OrderRecord } from '../record/OrderRecord';
+import type { OrderRecord } from '../record/OrderRecord';
 import { updateOrder } from '../record/orderStore';
 import { syncLetter } from './syncLetter';
 
@@ -25,12 +25,7 @@ export async function stopLetter(
   else if (isDeletable(letterBeforeStop)) await context.postalPartner.deleteLetter(letterId);
 
   const { order, letter } = await syncLetter(context, paymentId, letterId);
-  if (!isAwaitingHandover(order) || !isUnstoppable(letter)) return order;
-  if (order.mailingStatus !== 'cancelling') {
-    const fields = { paymentId, partnerStatus: letter.rawStatus, stopReason: order.stopReason };
-    context.logger.logAlert('mailingStuck', 'A stuck letter cannot be cancelled', fields);
-    return order;
-  }
+  if (order.mailingStatus !== 'cancelling' || !isUnstoppable(letter)) return order;
   return updateOrder(context, paymentId, ({ mailingStatus }) =>
     mailingStatus === 'cancelling' ? { mailingStatus: 'queued', stopReason: null } : {},
   );
