@@ -58,7 +58,8 @@ export function AddressFields({
 }: AddressFieldsProps) {
   const { t } = useTranslation();
   const inputs = useRef<Partial<Record<AddressField, TextInput | null>>>({});
-  const [isExpanded, setIsExpanded] = useState(values.careOf !== '' || values.poBox !== '');
+  const [isExpanded, setIsExpanded] = useState(false);
+  if (!isExpanded && (values.careOf !== '' || values.poBox !== '')) setIsExpanded(true);
   const { fontScale } = useWindowDimensions();
   useImperativeHandle(ref, () => ({ focusField: (field) => inputs.current[field]?.focus() }), []);
 

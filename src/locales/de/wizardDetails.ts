@@ -6,15 +6,18 @@ export const wizardDetails = {
       currentRate: 'Zinssatz seit {{date}}',
       steps_one: '{{count}} Schritt',
       steps_other: '{{count}} Schritte',
-      history: 'Verlauf des Zinssatzes',
+      reduction: 'Senkung: {{sum}} ÷ {{total}}',
+      source: 'Bundesamt für Wohnungswesen',
     },
     inflation: {
       text: 'Die Vermieterschaft darf {{share}}\u00a0% der Teuerung seit der letzten Festsetzung verrechnen. Sinkende Preise erhöhen Ihren Anspruch. Beide Werte stammen unverändert vom Bundesamt für Statistik ({{indexBaseMonth}} = 100).',
       index: 'Index {{month}}',
       change: 'Preisänderung',
       share: 'Davon {{share}}\u00a0%',
+      source: 'Bundesamt für Statistik',
     },
     costs: {
+      commonRates: 'Übliche Sätze',
       text: 'Viele Behörden lassen für höhere Unterhalts- und Betriebskosten eine Pauschale zu, oft {{defaultRate}}\u00a0% pro Jahr. Sie steht in keinem Gesetz, und Ihr Brief behält den Nachweis vor. Luzern lässt drei Jahre lang keine zu, danach meist {{lucerneRate}}\u00a0%.',
       rate: 'Pauschale pro Jahr',
       saving: 'Mit diesem Satz sparen Sie {{amount}} pro Monat.',
@@ -28,6 +31,7 @@ export const wizardDetails = {
       },
     },
     net: {
+      title: 'So wird gerechnet',
       text: 'Teuerung und Kosten werden mit dem tieferen Zinssatz verrechnet. Prozentwerte erscheinen auf 0.01 gerundet. Senkli rechnet aber mit den genauen Werten und rundet nur die Ersparnis, auf 5 Rappen.',
       oldRent: 'Nettomietzins heute',
     },

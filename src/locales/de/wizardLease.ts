@@ -106,8 +106,6 @@ export const wizardLease = {
       rate: 'Referenzzinssatz',
       cpi: 'Landesindex',
       date: 'Ort und Datum',
-      before: 'bisher',
-      after: 'neu',
     },
     legend: {
       netRent: {

@@ -24,6 +24,8 @@ export const wizardParties = {
     landlord: 'Vermieterschaft',
     propertyManager: 'Verwaltung',
     receivesLetter: 'Erhält Ihren Brief.',
+    addressRejected:
+      'Unser Postpartner konnte diese Adresse nicht verwenden. Vergleichen Sie sie mit Ihrem Vertrag und korrigieren Sie sie.',
     namedOnly: 'Wird im Brief genannt.',
     letterLanguage: 'Sprache des Briefs',
     letterLanguageHint:

@@ -6,15 +6,18 @@ export const wizardDetails = {
       currentRate: 'Rate since {{date}}',
       steps_one: '{{count}} step',
       steps_other: '{{count}} steps',
-      history: 'Rate history',
+      reduction: 'Reduction: {{sum}} ÷ {{total}}',
+      source: 'Federal Office for Housing',
     },
     inflation: {
       text: 'Your landlord may pass on {{share}}\u00a0% of inflation since the rent was set. Falling prices add to your claim. Both values are exactly as the Federal Statistical Office published them ({{indexBaseMonth}} = 100).',
       index: 'Index, {{month}}',
       change: 'Change in prices',
       share: '{{share}}\u00a0% of that',
+      source: 'Federal Statistical Office',
     },
     costs: {
+      commonRates: 'Common rates',
       text: 'Many authorities accept a flat rate for higher running costs, often {{defaultRate}}\u00a0% a year. No law sets it, and your letter allows it only subject to proof. Lucerne allows none for three years, then usually {{lucerneRate}}\u00a0%.',
       rate: 'Flat rate per year',
       saving: 'With this rate you save {{amount}} a month.',
@@ -28,6 +31,7 @@ export const wizardDetails = {
       },
     },
     net: {
+      title: 'How it adds up',
       text: 'Inflation and costs are set against the lower rate. Percentages are shown rounded to 0.01, but Senkli calculates with the exact ones and rounds only the saving, to 5 centimes.',
       oldRent: 'Net rent today',
     },

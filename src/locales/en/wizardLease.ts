@@ -102,8 +102,6 @@ export const wizardLease = {
       rate: 'Reference rate',
       cpi: 'Price index',
       date: 'Place and date',
-      before: 'before',
-      after: 'new',
     },
     legend: {
       netRent: {

@@ -24,6 +24,8 @@ export const wizardParties = {
     landlord: 'Landlord',
     propertyManager: 'Property manager',
     receivesLetter: 'Receives your letter.',
+    addressRejected:
+      'Our postal partner could not use this address. Compare it with your lease and correct it.',
     namedOnly: 'Is named in the letter.',
     letterLanguage: 'Language of the letter',
     letterLanguageHint:

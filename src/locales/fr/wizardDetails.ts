@@ -6,15 +6,18 @@ export const wizardDetails = {
       currentRate: 'Taux depuis le {{date}}',
       steps_one: '{{count}} palier',
       steps_other: '{{count}} paliers',
-      history: 'Historique du taux',
+      reduction: 'Baisse\u00a0: {{sum}} ÷ {{total}}',
+      source: 'Office fédéral du logement',
     },
     inflation: {
       text: 'Le bailleur peut répercuter {{share}}\u00a0% du renchérissement depuis la fixation du loyer. Une baisse des prix augmente votre droit. Les deux valeurs sont celles publiées par l’Office fédéral de la statistique ({{indexBaseMonth}} = 100).',
       index: 'Indice, {{month}}',
       change: 'Variation des prix',
       share: 'Dont {{share}}\u00a0%',
+      source: 'Office fédéral de la statistique',
     },
     costs: {
+      commonRates: 'Taux courants',
       text: 'Beaucoup d’autorités admettent un forfait pour la hausse des frais d’entretien et d’exploitation, souvent {{defaultRate}}\u00a0% par an. Aucune loi ne le prévoit, et votre lettre en réserve la preuve. Lucerne n’en admet aucun pendant trois ans, puis en général {{lucerneRate}}\u00a0%.',
       rate: 'Forfait par an',
       saving: 'Avec ce taux, vous économisez {{amount}} par mois.',
@@ -28,6 +31,7 @@ export const wizardDetails = {
       },
     },
     net: {
+      title: 'Le calcul',
       text: 'Le renchérissement et les coûts sont déduits de la baisse du taux. Les pourcentages sont affichés arrondis à 0.01, mais Senkli calcule avec les valeurs exactes et n’arrondit que l’économie, à 5 centimes.',
       oldRent: 'Loyer net actuel',
     },

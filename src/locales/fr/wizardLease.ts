@@ -104,8 +104,6 @@ export const wizardLease = {
       rate: 'Taux de référence',
       cpi: 'Indice des prix',
       date: 'Lieu et date',
-      before: 'ancien',
-      after: 'nouveau',
     },
     legend: {
       netRent: {

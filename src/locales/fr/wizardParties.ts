@@ -24,6 +24,8 @@ export const wizardParties = {
     landlord: 'Bailleur',
     propertyManager: 'Gérance',
     receivesLetter: 'Reçoit votre lettre.',
+    addressRejected:
+      'Notre partenaire postal n’a pas pu utiliser cette adresse. Comparez-la avec votre bail et corrigez-la.',
     namedOnly: 'Est mentionné dans la lettre.',
     letterLanguage: 'Langue de la lettre',
     letterLanguageHint:

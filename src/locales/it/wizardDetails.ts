@@ -6,15 +6,18 @@ export const wizardDetails = {
       currentRate: 'Tasso attuale (inizio: {{date}})',
       steps_one: '{{count}} scatto',
       steps_other: '{{count}} scatti',
-      history: 'Storico del tasso',
+      reduction: 'Riduzione: {{sum}} ÷ {{total}}',
+      source: 'Ufficio federale delle abitazioni',
     },
     inflation: {
       text: 'Il locatore può trasferire il {{share}}\u00a0% del rincaro dall’ultima fissazione della pigione. Prezzi in calo aumentano il suo diritto. I due valori sono quelli pubblicati dall’Ufficio federale di statistica ({{indexBaseMonth}} = 100).',
       index: 'Indice, {{month}}',
       change: 'Variazione dei prezzi',
       share: 'Di cui il {{share}}\u00a0%',
+      source: 'Ufficio federale di statistica',
     },
     costs: {
+      commonRates: 'Tassi usuali',
       text: 'Molte autorità ammettono un forfait per i maggiori costi d’esercizio, spesso lo {{defaultRate}}\u00a0% all’anno. Nessuna legge lo prevede e la sua lettera ne riserva la prova. Lucerna non ne ammette per tre anni, poi di solito lo {{lucerneRate}}\u00a0%.',
       rate: 'Forfait all’anno',
       saving: 'Con questo tasso risparmia {{amount}} al mese.',
@@ -28,6 +31,7 @@ export const wizardDetails = {
       },
     },
     net: {
+      title: 'Il calcolo',
       text: 'Rincaro e costi sono compensati con il calo del tasso. Le percentuali sono mostrate arrotondate a 0.01, ma Senkli calcola con i valori esatti e arrotonda solo il risparmio, a 5 centesimi.',
       oldRent: 'Pigione netta attuale',
     },

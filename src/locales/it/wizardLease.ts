@@ -104,8 +104,6 @@ export const wizardLease = {
       rate: 'Tasso di riferimento',
       cpi: 'Indice dei prezzi',
       date: 'Luogo e data',
-      before: 'finora',
-      after: 'nuovo',
     },
     legend: {
       netRent: {

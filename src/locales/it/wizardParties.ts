@@ -24,6 +24,8 @@ export const wizardParties = {
     landlord: 'Locatore',
     propertyManager: 'Amministrazione',
     receivesLetter: 'Riceve la sua lettera.',
+    addressRejected:
+      'Il nostro partner postale non ha potuto usare questo indirizzo. Lo confronti con il contratto e lo corregga.',
     namedOnly: 'È menzionato nella lettera.',
     letterLanguage: 'Lingua della lettera',
     letterLanguageHint:

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { normalizeText } from '../input/normalizeText';
 import { parsePostcode } from '../input/parsePostcode';
+import { doesAddressFitWindow } from '../letters/addressWindow';
 import { addressLimits, type Address, type NamedAddress } from './addressSchema';
 import { filterByTown, findLocalities } from './localities';
 import { normalizeAddress } from './normalizeAddress';
@@ -112,6 +113,12 @@ function omitName({ name, ...address }: NamedAddress): Address {
 
 /** A person or an office. It needs a street, a PO box or both. */
 export const namedAddressFormSchema = createFormSchema({ hasName: true, isPoBoxAllowed: true });
+
+/** A named address that has to fit the envelope's window. */
+export const recipientFormSchema = v.pipe(
+  namedAddressFormSchema,
+  v.forward(v.check(doesAddressFitWindow, 'exceedsWindow'), ['name']),
+);
 
 export const postalAddressFormSchema = v.pipe(
   createFormSchema({ hasName: false, isPoBoxAllowed: true }),

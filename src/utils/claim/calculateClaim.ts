@@ -40,7 +40,7 @@ export interface PositiveClaimResult {
   sendByDate: IsoDate;
 }
 
-export interface OffsetNoClaimResult {
+interface OffsetNoClaimResult {
   kind: 'noClaim';
   /** `costsExceedReduction`: a claim remains without the flat cost rate. */
   reason: 'offsetsExceedReduction' | 'costsExceedReduction';
@@ -48,11 +48,14 @@ export interface OffsetNoClaimResult {
   savingWithoutCostsCents: number;
 }
 
-export type ClaimResult =
-  | PositiveClaimResult
+export type NoClaimResult =
   | OffsetNoClaimResult
   | { kind: 'noClaim'; reason: 'rateNotLower'; currentRateBasisPoints: number }
-  | { kind: 'noClaim'; reason: 'leaseType'; leaseType: ExcludedLeaseType }
+  | { kind: 'noClaim'; reason: 'leaseType'; leaseType: ExcludedLeaseType };
+
+export type ClaimResult =
+  | PositiveClaimResult
+  | NoClaimResult
   | { kind: 'unconfirmedBaseRate'; alternativeRates: number[] }
   | { kind: 'missingCpiValue'; month: YearMonth; newestMonth: YearMonth };
 

@@ -54,7 +54,7 @@ export function calculateSendByDate(lastReceiptDate: IsoDate): IsoDate {
 }
 
 /** A term that runs "to 1 April", as leases in Vaud word it, ends with 31 March. */
-function getDayAfterTerm({ firstTerminationDate }: Lease): IsoDate | null {
+export function getDayAfterTerm({ firstTerminationDate }: Lease): IsoDate | null {
   if (!firstTerminationDate) return null;
   return firstTerminationDate.endsWith('-01')
     ? firstTerminationDate

@@ -17,6 +17,10 @@ export const MAX_ANNOUNCEMENT_MONTH_COUNT = 16;
 /** Cantonal mortgage rates, which leases before September 2008 name, peaked at this value. */
 const MAX_BASE_RATE_BASIS_POINTS = 700;
 
+/** A landlord may have left inflation unadjusted for years before the last rent change. */
+const MAX_CPI_LAG_YEAR_COUNT = 10;
+const FIRST_CPI_MONTH = '1966-09';
+
 /** The values that a lease has until the tenant edits them on the result. */
 export const defaultLeaseTerms = {
   costPercentPerYear: costPractice.defaultPercentPerYear,
@@ -65,4 +69,24 @@ export function listBaseRates(rateHistory: readonly RateRow[]): number[] {
   const lowestRate = Math.min(...rateHistory.map((row) => row.rateBasisPoints));
   const rateCount = (MAX_BASE_RATE_BASIS_POINTS - lowestRate) / step + 1;
   return Array.from({ length: rateCount }, (_, index) => lowestRate + index * step);
+}
+
+/** Returns the months to pick the base CPI month from, newest first. They include `selectedMonth`. */
+export function listBaseCpiMonths(
+  prefillDate: IsoDate,
+  today: IsoDate,
+  selectedMonth: YearMonth | null,
+): YearMonth[] {
+  const firstYear = Math.min(
+    parseInt(prefillDate) - MAX_CPI_LAG_YEAR_COUNT,
+    parseInt(selectedMonth ?? today),
+  );
+  const years = Array.from(
+    { length: parseInt(today) - firstYear + 1 },
+    (_, index) => firstYear + index,
+  );
+  return years
+    .flatMap((year) => allMonths.map((month) => `${year}-${String(month).padStart(2, '0')}`))
+    .filter((month) => month >= FIRST_CPI_MONTH && month <= toYearMonth(today))
+    .reverse();
 }

@@ -1,16 +1,16 @@
 import * as v from 'valibot';
 import {
   createAddressValues,
-  namedAddressFormSchema,
   postalAddressFormSchema,
+  recipientFormSchema,
   streetAddressFormSchema,
   type AddressFormValues,
 } from '../address/addressForm';
+import type { Address } from '../address/addressSchema';
 import { findAddressLocalities, type Locality } from '../address/localities';
 import type { Parties } from '../case/partiesSchema';
 import { normalizeText } from '../input/normalizeText';
 import { letterLanguages, type LetterLanguage } from '../language';
-import { doesAddressFitWindow } from '../letters/addressWindow';
 
 export const tenantLimits = { maxCount: 4, minNameLength: 2, maxNameLength: 80 };
 
@@ -32,9 +32,7 @@ export type PartyValues = {
 /** The messages of the tenant name schema. The catalogues translate them. */
 export type TenantNameError = 'missing' | 'tooShort' | 'tooLong';
 
-export function findRentalLocality(
-  values: Pick<PartyValues, 'rentalAddress'>,
-): Locality | undefined {
+export function findRentalLocality(values: { rentalAddress: Address }): Locality | undefined {
   return findAddressLocalities(values.rentalAddress)[0];
 }
 
@@ -73,12 +71,6 @@ const tenantNameSchema = v.pipe(
   v.maxLength(tenantLimits.maxNameLength, 'tooLong'),
 );
 
-/** Any party can become a recipient, so each address has to fit the envelope's window. */
-const recipientSchema = v.pipe(
-  namedAddressFormSchema,
-  v.forward(v.check(doesAddressFitWindow, 'exceedsWindow'), ['name']),
-);
-
 /** Sections that the tenant switched off keep their text in the form and are not validated. */
 export const partiesFormSchema = v.pipe(
   v.custom<PartyValues>(() => true),
@@ -94,8 +86,8 @@ export const partiesFormSchema = v.pipe(
     tenantNames: v.array(tenantNameSchema),
     rentalAddress: streetAddressFormSchema,
     returnAddress: v.nullable(postalAddressFormSchema),
-    landlord: v.nullable(recipientSchema),
-    propertyManager: v.nullable(recipientSchema),
+    landlord: v.nullable(recipientFormSchema),
+    propertyManager: v.nullable(recipientFormSchema),
     letterLanguage: v.picklist(letterLanguages),
   }),
 );

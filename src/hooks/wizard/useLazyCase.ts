@@ -1,0 +1,24 @@
+import { useRef, useState } from 'react';
+import { createEmptyCase } from '../../utils/case/caseSchema';
+import { useCase } from '../app/useCases';
+import { useReportedWrite } from '../app/useReportedWrite';
+import { useServices } from '../app/useServices';
+
+/** Returns the stored case, or an empty one that exists only in memory until `ensureStored`. */
+export function useLazyCase(caseId: string) {
+  const { caseStore, clock } = useServices();
+  const reportWrite = useReportedWrite();
+  const storedCase = useCase(caseId);
+  const [emptyCase] = useState(() => createEmptyCase(caseId, clock.getNow()));
+  const pendingWrite = useRef<Promise<boolean> | null>(null);
+
+  async function ensureStored(): Promise<boolean> {
+    if (caseStore.findCase(caseId)) return true;
+    pendingWrite.current ??= reportWrite(caseStore.addCase(emptyCase)).finally(() => {
+      pendingWrite.current = null;
+    });
+    return pendingWrite.current;
+  }
+
+  return { rentCase: storedCase ?? emptyCase, ensureStored };
+}
