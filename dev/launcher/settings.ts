@@ -5,7 +5,7 @@ import { PrerequisiteError } from './PrerequisiteError';
 export const rootDirectory = path.resolve(__dirname, '../..');
 
 /** Each command has its own range, so tests never reset the data of a running `npm run dev`. */
-const defaultBasePorts = { dev: 8100, browserTests: 8200, serverTests: 8300, bench: 8400 };
+const defaultBasePorts = { dev: 8100, browserTests: 8200, serverTests: 8300 };
 
 export function readStackAddress(purpose: keyof typeof defaultBasePorts): StackAddress {
   const basePort = Number(process.env.SENKLI_BASE_PORT ?? defaultBasePorts[purpose]);
@@ -20,4 +20,8 @@ export function readStackAddress(purpose: keyof typeof defaultBasePorts): StackA
 /** Holds a stack's generated configuration, function bundle, clock and logs. */
 export function getStackDirectory({ basePort }: StackAddress): string {
   return path.join(rootDirectory, '.dev', String(basePort));
+}
+
+export function getClockPath(address: StackAddress): string {
+  return path.join(getStackDirectory(address), 'clock-offset');
 }

@@ -2,6 +2,7 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createWriteStream, mkdirSync } from 'node:fs';
 import path from 'node:path';
+import { stripVTControlCharacters } from 'node:util';
 import type { Launcher } from './runLauncher';
 
 interface ProcessOptions {
@@ -23,7 +24,7 @@ export function startProcess(launcher: Launcher, options: ProcessOptions): Promi
   // CLI exit at once and leave its Java process running.
   const child = spawn(command, args, {
     cwd,
-    env: { ...process.env, ...env, FORCE_COLOR: '0' },
+    env: { ...process.env, ...env },
     detached: true,
     stdio: ['ignore', 'pipe', 'pipe'],
   });
@@ -42,7 +43,7 @@ export function startProcess(launcher: Launcher, options: ProcessOptions): Promi
   return new Promise((resolve) => {
     for (const stream of [child.stdout, child.stderr]) {
       stream.on('data', (chunk: Buffer) => {
-        logStream.write(chunk);
+        logStream.write(stripVTControlCharacters(chunk.toString()));
         if (chunk.includes(readyText)) resolve();
       });
     }

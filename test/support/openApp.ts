@@ -15,13 +15,11 @@ export async function launchApp(page: Page): Promise<void> {
   const crash = page
     .waitForEvent('pageerror', { timeout: 0 })
     .then((error) => Promise.reject(error));
-  const launch = page
-    .goto('/')
-    .then(() =>
-      page.waitForFunction(() => window.automation?.isReady(), null, {
-        timeout: LAUNCH_TIMEOUT_MS,
-      }),
-    );
+  const launch = page.goto('/').then(() =>
+    page.waitForFunction(() => window.automation?.isReady(), null, {
+      timeout: LAUNCH_TIMEOUT_MS,
+    }),
+  );
   await Promise.race([launch, crash]);
 }
 

@@ -11,6 +11,7 @@ function defineServer(commandName: string, url: string) {
   return {
     command: `node --import tsx dev/commands/${commandName}.ts`,
     cwd: rootDirectory,
+    env: { TSX_TSCONFIG_PATH: 'dev/tsconfig.json' },
     url,
     reuseExistingServer: true,
     timeout: 300_000,
@@ -19,4 +20,5 @@ function defineServer(commandName: string, url: string) {
 }
 
 export const metroServer = defineServer('startTestMetro', `${metroUrl}/status`);
-export const backendServer = defineServer('startTestBackend', `${devServerUrl}/ready`);
+export const backendServer = defineServer('startTestBackend', `${devServerUrl}/clock`);
+export const webExportServer = defineServer('serveWebExport', metroUrl);

@@ -9,6 +9,8 @@ export interface InitialState {
   settings?: Partial<Settings>;
   /** Written to the encrypted directory of each case. */
   files?: { caseId: string; fileName: string; base64: string }[];
+  /** Renders and stores the PDF of every letter in `cases`. */
+  hasLetterPdfs?: boolean;
   /** Unencrypted key-value records, such as cached official data or a corrupt case. */
   records?: Record<string, string>;
   notificationPermission?: NotificationPermission;

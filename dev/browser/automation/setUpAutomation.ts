@@ -5,11 +5,15 @@ import { createAppServices, type AppServices } from '../../../src/services/creat
 import type { BrowserServices } from '../services/createBrowserServices';
 import type { InitialState } from './AutomationApi';
 import { overrideFontScale } from './overrideFontScale';
+import { storeLetterPdfs } from './storeLetterPdfs';
 
 async function storeInitialState(services: AppServices, state: InitialState) {
   for (const rentCase of state.cases ?? []) await services.caseStore.addCase(rentCase);
   for (const { caseId, fileName, base64 } of state.files ?? []) {
     await services.caseFiles.writeFile(caseId, fileName, toUint8Array(base64));
+  }
+  if (state.hasLetterPdfs) {
+    for (const rentCase of state.cases ?? []) await storeLetterPdfs(services, rentCase);
   }
   for (const [key, value] of Object.entries(state.records ?? {})) {
     await services.keyValueStore.setValue(key, value);
