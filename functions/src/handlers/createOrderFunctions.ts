@@ -1,5 +1,5 @@
 import { onDocumentCreated } from 'firebase-functions/firestore';
-import { onRequest } from 'firebase-functions/https';
+import { onRequest, type CallableOptions } from 'firebase-functions/https';
 import { onSchedule } from 'firebase-functions/scheduler';
 import { ApiError } from '../../../src/utils/api/ApiError';
 import type { EndpointRequest } from '../../../src/utils/api/endpoints';
@@ -8,7 +8,7 @@ import { cancelMailing } from '../services/orders/cancelMailing';
 import { createMailing } from '../services/orders/createMailing';
 import type { OrderContext, OrderProviders } from '../services/orders/OrderContext';
 import { LOCK_LIFETIME_SECONDS } from '../services/orders/orderLimits';
-import { pollOrder } from '../services/orders/pollOrder';
+import { getMailingStatus, getPaymentStatus } from '../services/orders/pollOrder';
 import { ProviderError } from '../services/orders/ProviderError';
 import { reconcileMailings } from '../services/orders/reconcileMailings';
 import { toPaymentId } from '../services/orders/record/orderIds';
@@ -38,7 +38,7 @@ export function createOrderFunctions({ context, getProviders, secrets }: OrderDe
   function defineOrderCallable<Name extends OrderEndpointName>(
     name: Name,
     handleRequest: (request: EndpointRequest<Name>, ownerId: string) => Promise<OrderRecord>,
-    extraOptions = {},
+    extraOptions: CallableOptions = {},
   ) {
     return defineCallable(name, { ...options, ...extraOptions }, async (request, ownerId) => {
       try {
@@ -62,10 +62,10 @@ export function createOrderFunctions({ context, getProviders, secrets }: OrderDe
       { memory: '1GiB', concurrency: 16 },
     ),
     getPaymentStatus: defineOrderCallable('getPaymentStatus', ({ paymentId }, ownerId) =>
-      pollOrder(getContext(), paymentId, ownerId),
+      getPaymentStatus(getContext(), paymentId, ownerId),
     ),
     getMailingStatus: defineOrderCallable('getMailingStatus', ({ mailingId }, ownerId) =>
-      pollOrder(getContext(), toPaymentId(mailingId), ownerId),
+      getMailingStatus(getContext(), toPaymentId(mailingId), ownerId),
     ),
     cancelMailing: defineOrderCallable('cancelMailing', ({ mailingId }, ownerId) =>
       cancelMailing(getContext(), toPaymentId(mailingId), ownerId),

@@ -91,3 +91,10 @@ test('a refunded paymentId mails nothing when it is presented again', async () =
   expect(repeatedOrder).toMatchObject({ mailingStatus: 'cancelled', refundStatus: 'refunded' });
   expect(orders.getCounts()).toEqual(endStates.refundedOnce);
 });
+
+test('startPayment accepts a repeat in another language', async () => {
+  const { app } = await setUpOrders();
+  const order = await app.startPayment({ language: 'de' });
+
+  expect(await app.startPayment({ language: 'it' })).toEqual(order);
+});

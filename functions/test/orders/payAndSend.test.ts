@@ -159,3 +159,20 @@ test.each([
   });
   expect(orders.getCounts()).toEqual(endStates.mailedOnce);
 });
+
+test('getMailingStatus creates no payment page', async () => {
+  const { app, stripe } = await setUpOrders();
+  const order = await app.createMailing(await app.startPayment());
+
+  expect(await app.getMailingStatus(order)).toMatchObject({ checkoutUrl: null });
+  expect(stripe.listSessions()).toEqual([]);
+});
+
+test('the record and the charge carry the reference that the tenant quotes', async () => {
+  const orders = await setUpOrders();
+  const order = await orders.createPayableOrder();
+  const reference = order.paymentId.slice(-8).toUpperCase();
+
+  expect(await orders.readRecord(order)).toMatchObject({ reference });
+  expect(orders.stripe.listSessions()).toMatchObject([{ intentMetadata: { reference } }]);
+});

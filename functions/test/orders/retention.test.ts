@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import indexConfiguration from '../../../firestore.indexes.json';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from './support/durations';
 import { endStates, setUpOrders } from './support/setUpOrders';
 
@@ -97,4 +98,17 @@ test('one order that cannot be advanced does not hold up the others', async () =
 
   await orders.reconcileAfter(5 * MINUTE_MS);
   expect(orders.getCounts().mailingCount).toBe(2);
+});
+
+test('every collection that an order writes has a TTL policy', async () => {
+  const orders = await setUpOrders();
+  await orders.payOrder(await orders.createPayableOrder());
+  const ttlCollections = indexConfiguration.fieldOverrides
+    .filter(({ ttl, fieldPath }) => ttl && fieldPath === 'expiresAt')
+    .map(({ collectionGroup }) => collectionGroup);
+
+  const collectionIds = (await orders.firestore.listCollections()).map(({ id }) => id);
+
+  expect(collectionIds).toEqual(['liveOrders', 'orderQuotas', 'orderTasks', 'orders']);
+  expect(ttlCollections).toEqual(expect.arrayContaining(collectionIds));
 });

@@ -90,6 +90,7 @@ export function createStripeProvider(settings: StripeSettings): PaymentProvider 
         client_reference_id: paymentId,
         'metadata[payment_id]': paymentId,
         'payment_intent_data[metadata][payment_id]': paymentId,
+        'payment_intent_data[metadata][reference]': request.reference,
         expires_at: String(Math.floor(request.expiresAtMs / 1000)),
         locale: language,
         origin_context: 'mobile_app',

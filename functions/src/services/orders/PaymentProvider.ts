@@ -11,6 +11,8 @@ export type Checkout = { checkoutId: string } & (
 
 export interface CheckoutRequest {
   paymentId: string;
+  /** The short code that the tenant quotes, made searchable on the charge. */
+  reference: string;
   amountCents: number;
   productName: string;
   language: Language;

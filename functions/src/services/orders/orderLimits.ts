@@ -1,4 +1,5 @@
 import { millisecondsInDay, millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
+import { retentionDayCounts } from '../../../../src/utils/api/retention';
 
 /** Per install and Zurich calendar day. */
 export const dailyLimits = { paymentCount: 30, draftCount: 20 };
@@ -23,10 +24,9 @@ export const DRAFT_SWEEP_DELAY_MS = 10 * millisecondsInMinute;
 export const TRACKING_PERIOD_MS = 30 * millisecondsInDay;
 
 export const retentionMs = {
-  paidOrder: 400 * millisecondsInDay,
-  unpaidOrder: 30 * millisecondsInDay,
-  /** Outlives the paid order to which it points. */
-  liveOrderReference: 500 * millisecondsInDay,
+  paidOrder: retentionDayCounts.paidOrder * millisecondsInDay,
+  unpaidOrder: retentionDayCounts.unpaidOrder * millisecondsInDay,
+  liveOrderReference: retentionDayCounts.liveOrderReference * millisecondsInDay,
   quota: 2 * millisecondsInDay,
   task: 7 * millisecondsInDay,
 };

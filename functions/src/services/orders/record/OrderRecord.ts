@@ -11,6 +11,8 @@ import type { Envelope } from '../PostalPartner';
 /** The document `orders/{paymentId}`: the app's `Order` plus what only the server reads. */
 export interface OrderRecord extends Order {
   ownerId: string;
+  /** Stored so that the operator can find the order that a tenant quotes. */
+  reference: string;
   letterId: string;
   letterKind: LetterKind;
   isRegistered: boolean;

@@ -1,4 +1,5 @@
 import type { EndpointRequest } from '../../../../../src/utils/api/endpoints';
+import { formatOrderReference } from '../../../../../src/utils/orders/orderState';
 import { calculateOrderPrice } from '../../../../../src/utils/prices';
 import { getOrderIds } from './orderIds';
 import type { OrderRecord } from './OrderRecord';
@@ -8,7 +9,7 @@ export function createOrderRecord(
   ownerId: string,
   nowMs: number,
 ): OrderRecord {
-  return {
+  const order: Omit<OrderRecord, 'reference'> = {
     ...getOrderIds(ownerId, request.idempotencyKey),
     ownerId,
     idempotencyKey: request.idempotencyKey,
@@ -48,4 +49,5 @@ export function createOrderRecord(
     paidAtMs: null,
     isRefundCreated: false,
   };
+  return { ...order, reference: formatOrderReference(order) };
 }

@@ -45,6 +45,7 @@ async function createCheckout(
     paymentId,
     language,
     expiresAtMs,
+    reference: order.reference,
     amountCents: order.amountCents,
     productName: `${texts.letterNames[order.letterKind]} (${mailClass})`,
     idempotencyKey: getProviderKey(order, 'checkout'),
