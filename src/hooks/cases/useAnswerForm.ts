@@ -1,5 +1,4 @@
 import { valibotResolver } from '@hookform/resolvers/valibot';
-import type { Resolver } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import {
   createAnswerFormSchema,
@@ -28,8 +27,7 @@ export function useAnswerForm(rentCase: RentCase, sentDate: IsoDate) {
     rentCase,
     formName: 'answer',
     defaultValues: getAnswerFormValues(rentCase),
-    // The form holds the fields of all variants, and the schema reads those of the chosen one.
-    resolver: valibotResolver(schema) as Resolver<AnswerFormValues, unknown, AnswerSubmission>,
+    resolver: valibotResolver(schema),
   });
   const { errors } = form.formState;
 

@@ -36,9 +36,9 @@ export function useFollowUpTexts(context: FollowUpContext) {
     switch (kind) {
       case 'reminder': {
         const finalDate = calculateReminderFinalDate(deadlines, today);
-        return t('cases.followUp.reminderText', {
-          date: finalDate && formatDate(finalDate, 'dayMonth'),
-        });
+        return finalDate
+          ? t('cases.followUp.reminderText', { date: formatDate(finalDate, 'dayMonth') })
+          : t('cases.followUp.unavailable.tooLate');
       }
       case 'docRequest': {
         const { answer } = rentCase;

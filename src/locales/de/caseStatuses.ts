@@ -12,26 +12,23 @@ export const caseStatuses: Catalogue['cases']['statuses'] = {
   },
   paymentPending: {
     badge: 'Zahlung offen',
-    nextStep: 'Sie sind am Zug. Der Brief wird versandt, sobald er bezahlt ist.',
+    nextStep: 'Sie sind am Zug: Schliessen Sie die Zahlung ab.',
   },
   failed: {
     badge: 'Versand gescheitert',
-    nextStep:
-      'Sie sind am Zug. Ihre Vermieterschaft hat nichts erhalten. Senden Sie den Brief erneut.',
+    nextStep: 'Sie sind am Zug: Senden Sie es erneut.',
   },
   cancelled: {
     badge: 'Storniert',
-    nextStep:
-      'Ihre Vermieterschaft hat nichts erhalten. Sie können den Brief ändern und erneut senden.',
+    nextStep: 'Sie können es ändern und erneut senden.',
   },
   returnedWrongAddress: {
     badge: 'Falsche Adresse',
-    nextStep:
-      'Sie sind am Zug. Senden Sie ein neues Begehren an die richtige Adresse. Dafür gelten neue Termine.',
+    nextStep: 'Sie sind am Zug: Senden Sie ein neues Begehren.',
   },
   queued: {
     badge: 'Im Druckauftrag',
-    nextStep: 'Unser Postpartner ist am Zug. Wir melden uns, sobald Ihr Brief bei der Post ist.',
+    nextStep: 'Unser Postpartner ist am Zug.',
   },
   handedOver: {
     badge: 'Bei der Post',
@@ -44,13 +41,11 @@ export const caseStatuses: Catalogue['cases']['statuses'] = {
   },
   returnedNotCollected: {
     badge: 'Nicht abgeholt',
-    nextStep:
-      'Ihre Vermieterschaft ist am Zug. Der Brief kann als zugestellt gelten, Ihre Fristen bleiben also bestehen.',
+    nextStep: 'Ihre Vermieterschaft ist am Zug.',
   },
   returnedUnknown: {
     badge: 'Zurückgekommen',
-    nextStep:
-      'Sie sind am Zug. Prüfen Sie die Adresse. War sie falsch, senden Sie ein neues Begehren. War sie richtig, kann der Brief als zugestellt gelten, und diese Frist läuft.',
+    nextStep: 'Sie sind am Zug: Prüfen Sie die Adresse.',
   },
   noAnswer: {
     badge: 'Noch keine Antwort',

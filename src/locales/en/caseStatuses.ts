@@ -10,23 +10,23 @@ export const caseStatuses = {
   },
   paymentPending: {
     badge: 'Payment open',
-    nextStep: 'It is your turn. The letter goes out once it is paid.',
+    nextStep: 'It is your turn: finish the payment.',
   },
   failed: {
     badge: 'Could not be sent',
-    nextStep: 'It is your turn. Your landlord has received nothing, so send the letter again.',
+    nextStep: 'It is your turn: send it again.',
   },
   cancelled: {
     badge: 'Cancelled',
-    nextStep: 'Your landlord has received nothing. You can change the letter and send it again.',
+    nextStep: 'You can change it and send it again.',
   },
   returnedWrongAddress: {
     badge: 'Wrong address',
-    nextStep: 'It is your turn. Send a new request to the right address. It gets new dates.',
+    nextStep: 'It is your turn: send a new request.',
   },
   queued: {
     badge: 'Queued for printing',
-    nextStep: 'Our postal partner acts next. We tell you when your letter is with the post.',
+    nextStep: 'Our postal partner acts next.',
   },
   handedOver: {
     badge: 'With the post',
@@ -38,12 +38,11 @@ export const caseStatuses = {
   },
   returnedNotCollected: {
     badge: 'Not collected',
-    nextStep: 'Your landlord acts next. The letter can count as received, so your deadlines stand.',
+    nextStep: 'Your landlord acts next.',
   },
   returnedUnknown: {
     badge: 'Returned',
-    nextStep:
-      'It is your turn. Check the address. If it was wrong, send a new request. If it was right, the letter can count as received and this deadline applies.',
+    nextStep: 'It is your turn: check the address.',
   },
   noAnswer: {
     badge: 'No answer yet',

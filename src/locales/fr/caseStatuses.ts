@@ -12,25 +12,23 @@ export const caseStatuses: Catalogue['cases']['statuses'] = {
   },
   paymentPending: {
     badge: 'Paiement en attente',
-    nextStep: 'À vous d’agir. La lettre part dès qu’elle est payée.',
+    nextStep: 'À vous d’agir\u00a0: terminez le paiement.',
   },
   failed: {
     badge: 'Envoi impossible',
-    nextStep: 'À vous d’agir. Votre bailleur n’a rien reçu\u00a0: renvoyez la lettre.',
+    nextStep: 'À vous d’agir\u00a0: renvoyez-la.',
   },
   cancelled: {
     badge: 'Envoi annulé',
-    nextStep: 'Votre bailleur n’a rien reçu. Vous pouvez modifier la lettre et la renvoyer.',
+    nextStep: 'Vous pouvez la modifier et la renvoyer.',
   },
   returnedWrongAddress: {
     badge: 'Adresse erronée',
-    nextStep:
-      'À vous d’agir. Envoyez une nouvelle demande à la bonne adresse. Elle aura de nouvelles dates.',
+    nextStep: 'À vous d’agir\u00a0: envoyez une nouvelle demande.',
   },
   queued: {
     badge: 'En attente d’impression',
-    nextStep:
-      'Notre partenaire postal prend le relais. Nous vous avertissons dès que la Poste a votre lettre.',
+    nextStep: 'Notre partenaire postal prend le relais.',
   },
   handedOver: {
     badge: 'Remise à la Poste',
@@ -44,13 +42,11 @@ export const caseStatuses: Catalogue['cases']['statuses'] = {
   },
   returnedNotCollected: {
     badge: 'Non retirée',
-    nextStep:
-      'À votre bailleur d’agir. La lettre peut être réputée reçue\u00a0: vos délais restent valables.',
+    nextStep: 'À votre bailleur d’agir.',
   },
   returnedUnknown: {
     badge: 'Retournée',
-    nextStep:
-      'À vous d’agir. Vérifiez l’adresse. Si elle était fausse, envoyez une nouvelle demande. Sinon, la lettre peut être réputée reçue et ce délai s’applique.',
+    nextStep: 'À vous d’agir\u00a0: vérifiez l’adresse.',
   },
   noAnswer: {
     badge: 'Toujours sans réponse',

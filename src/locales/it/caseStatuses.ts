@@ -12,23 +12,23 @@ export const caseStatuses: Catalogue['cases']['statuses'] = {
   },
   paymentPending: {
     badge: 'Pagamento in sospeso',
-    nextStep: 'Tocca a Lei. La lettera parte appena è pagata.',
+    nextStep: 'Tocca a Lei: completi il pagamento.',
   },
   failed: {
     badge: 'Invio non riuscito',
-    nextStep: 'Tocca a Lei. Il locatore non ha ricevuto nulla: invii di nuovo la lettera.',
+    nextStep: 'Tocca a Lei: la invii di nuovo.',
   },
   cancelled: {
     badge: 'Invio annullato',
-    nextStep: 'Il locatore non ha ricevuto nulla. Può modificare la lettera e inviarla di nuovo.',
+    nextStep: 'Può modificarla e inviarla di nuovo.',
   },
   returnedWrongAddress: {
     badge: 'Indirizzo errato',
-    nextStep: 'Tocca a Lei. Invii una nuova richiesta all’indirizzo giusto. Avrà nuove date.',
+    nextStep: 'Tocca a Lei: invii una nuova richiesta.',
   },
   queued: {
     badge: 'In attesa di stampa',
-    nextStep: 'Tocca al nostro partner postale. La avvisiamo appena la Posta ha la Sua lettera.',
+    nextStep: 'Tocca al nostro partner postale.',
   },
   handedOver: {
     badge: 'Affidata alla Posta',
@@ -40,13 +40,11 @@ export const caseStatuses: Catalogue['cases']['statuses'] = {
   },
   returnedNotCollected: {
     badge: 'Non ritirata',
-    nextStep:
-      'Tocca al locatore. La lettera può valere come ricevuta, quindi i Suoi termini restano validi.',
+    nextStep: 'Tocca al locatore.',
   },
   returnedUnknown: {
     badge: 'Ritornata',
-    nextStep:
-      'Tocca a Lei. Controlli l’indirizzo. Se era errato, invii una nuova richiesta. Se era giusto, la lettera può valere come ricevuta e questo termine si applica.',
+    nextStep: 'Tocca a Lei: controlli l’indirizzo.',
   },
   noAnswer: {
     badge: 'Ancora nessuna risposta',

@@ -16,6 +16,7 @@ import { Notice } from '../../components/ui/Notice';
 import { useToday } from '../../hooks/app/useToday';
 import { useAnswerForm } from '../../hooks/cases/useAnswerForm';
 import { useFormat } from '../../locales/useFormat';
+import type { ScreenProps } from '../../navigation/Stack';
 import { withSentRequest, type SentRequestScreenProps } from '../../navigation/withSentRequest';
 import { calculateFilingDeadline } from '../../utils/dates/deadlines';
 
@@ -128,4 +129,4 @@ function AnswerView({ navigation, rentCase, deadlines }: SentRequestScreenProps<
   );
 }
 
-export const AnswerScreen = withSentRequest(AnswerView);
+export const AnswerScreen = withSentRequest<ScreenProps<'Answer'>>(AnswerView);

@@ -12,6 +12,7 @@ import { Notice } from '../../components/ui/Notice';
 import { useToday } from '../../hooks/app/useToday';
 import { useOfferForm } from '../../hooks/cases/useOfferForm';
 import { useFormat } from '../../locales/useFormat';
+import type { ScreenProps } from '../../navigation/Stack';
 import { withSentRequest, type SentRequestScreenProps } from '../../navigation/withSentRequest';
 import { compareOffer } from '../../utils/answers/compareOffer';
 import { isAnswerAccepted } from '../../utils/case/caseDeadlines';
@@ -124,4 +125,4 @@ function OfferView({ navigation, rentCase, deadlines }: SentRequestScreenProps<'
   );
 }
 
-export const OfferScreen = withSentRequest(OfferView);
+export const OfferScreen = withSentRequest<ScreenProps<'Offer'>>(OfferView);

@@ -11,8 +11,9 @@ import { useFormat } from '../../locales/useFormat';
 import type { RootNavigation } from '../../navigation/Stack';
 import { getCalendarEntries } from '../../utils/calendar/getCalendarEntries';
 import { getFilingDate } from '../../utils/case/caseDeadlines';
-import { isActiveLetter } from '../../utils/case/caseLetters';
+import { isActiveLetter, isPaidLetter } from '../../utils/case/caseLetters';
 import type { RentCase } from '../../utils/case/caseSchema';
+import type { Letter } from '../../utils/case/letterSchema';
 import { hasFollowUpDetails } from '../../utils/progress/followUps';
 
 import { AddToCalendarRow } from '../notifications/AddToCalendarRow';
@@ -26,16 +27,23 @@ export function CaseDocuments({ rentCase }: { rentCase: RentCase }) {
   const { resumeCase } = useOpenWizard();
   const caseId = rentCase.id;
 
+  function describePdf(letter: Letter) {
+    if (!isActiveLetter(letter)) return t('cases.detail.viewUnsentPdf');
+    return t('cases.detail.viewPdf', { date: formatDate(letter.letterDate, 'medium') });
+  }
+
   const rows = [
     ...rentCase.letters
-      .filter(isActiveLetter)
-      .map(({ kind, letterDate, idempotencyKey }) => (
+      .filter(isPaidLetter)
+      .map((letter) => (
         <ListRow
-          key={idempotencyKey}
+          key={letter.idempotencyKey}
           icon={FileText}
-          title={t(`common.letterKinds.${kind}`)}
-          subtitle={t('cases.detail.viewPdf', { date: formatDate(letterDate, 'medium') })}
-          onPress={() => navigation.navigate('LetterPdf', { caseId, idempotencyKey })}
+          title={t(`common.letterKinds.${letter.kind}`)}
+          subtitle={describePdf(letter)}
+          onPress={() =>
+            navigation.navigate('LetterPdf', { caseId, idempotencyKey: letter.idempotencyKey })
+          }
         />
       )),
     rentCase.selfSentRequest && !hasFollowUpDetails(rentCase) && (

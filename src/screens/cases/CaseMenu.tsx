@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Archive from 'lucide-react-native/icons/archive';
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import MailCheck from 'lucide-react-native/icons/mail-check';
 import MailOpen from 'lucide-react-native/icons/mail-open';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Scale from 'lucide-react-native/icons/scale';
@@ -32,6 +33,10 @@ export function CaseMenu({ summary }: { summary: CaseSummary }) {
     recordFiling: {
       icon: Scale,
       onPress: () => navigation.navigate('ConciliationProgress', params),
+    },
+    recordSelfSent: {
+      icon: MailCheck,
+      onPress: () => navigation.navigate('SelfSentRequest', params),
     },
     editSelfSent: { icon: Pencil, onPress: () => navigation.navigate('SelfSentRequest', params) },
     openHelp: { icon: CircleQuestionMark, onPress: () => navigation.navigate('Help') },

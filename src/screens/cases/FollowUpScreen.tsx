@@ -11,6 +11,7 @@ import { useToday } from '../../hooks/app/useToday';
 import { useFollowUpTexts } from '../../hooks/cases/useFollowUpTexts';
 import { useOpenFollowUp } from '../../hooks/cases/useOpenFollowUp';
 import { useFormat } from '../../locales/useFormat';
+import type { ScreenProps } from '../../navigation/Stack';
 import { withSentRequest, type SentRequestScreenProps } from '../../navigation/withSentRequest';
 import { getCaseStatus, type CaseStatus } from '../../utils/progress/caseStatus';
 import {
@@ -82,4 +83,4 @@ function FollowUpView({ navigation, rentCase, deadlines }: SentRequestScreenProp
   );
 }
 
-export const FollowUpScreen = withSentRequest(FollowUpView);
+export const FollowUpScreen = withSentRequest<ScreenProps<'FollowUp'>>(FollowUpView);

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Calculator from 'lucide-react-native/icons/calculator';
+import Lock from 'lucide-react-native/icons/lock';
 import Send from 'lucide-react-native/icons/send';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../../components/layout/Screen';
@@ -37,6 +38,7 @@ export function EmptyHome() {
       refresh={refresh}
       footer={<Button label={t('cases.home.checkClaim')} onPress={startCheck} />}
       footnote={t('cases.home.privacyNote')}
+      footnoteIcon={Lock}
     >
       <UnreadableCasesNotice />
       <FileAgainCards />

@@ -67,7 +67,7 @@ export function createAnswerFormSchema(limits: AnswerLimits) {
     v.maxValue(limits.today, 'receivedInFuture'),
   );
   const reason = v.picklist(refusalReasons);
-  return v.variant(
+  const submissionSchema = v.variant(
     'kind',
     [
       v.object({ kind: v.literal('accepted'), receivedDate, ...createAcceptanceEntries(limits) }),
@@ -76,6 +76,12 @@ export function createAnswerFormSchema(limits: AnswerLimits) {
       v.object({ kind: v.literal('extension'), receivedDate }),
     ],
     'kindMissing',
+  );
+  // The form holds the fields of all variants, and only those of the chosen one are validated.
+  return v.pipe(
+    v.custom<AnswerFormValues>(() => true),
+    v.transform((values): unknown => values),
+    submissionSchema,
   );
 }
 

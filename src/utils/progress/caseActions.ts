@@ -47,7 +47,13 @@ export const actionsByStatus: Record<SummaryStatus, CaseAction[]> = {
 };
 
 export type MenuAction =
-  'recordAnswer' | 'recordFiling' | 'editSelfSent' | 'openHelp' | 'closeCase' | 'deleteCase';
+  | 'recordAnswer'
+  | 'recordFiling'
+  | 'recordSelfSent'
+  | 'editSelfSent'
+  | 'openHelp'
+  | 'closeCase'
+  | 'deleteCase';
 
 /** Returns the menu of Case Detail: the rarer actions that have no button in this status. */
 export function getMenuActions({ rentCase, status }: CaseSummary): MenuAction[] {
@@ -56,6 +62,7 @@ export function getMenuActions({ rentCase, status }: CaseSummary): MenuAction[] 
   const actions: (MenuAction | false)[] = [
     isOpenRequest && !rentCase.answer && !hasAnswerButton && status !== 'queued' && 'recordAnswer',
     getOpenFilingDeadline(rentCase) !== null && status !== 'queued' && 'recordFiling',
+    (status === 'failed' || status === 'cancelled') && 'recordSelfSent',
     rentCase.selfSentRequest !== null && 'editSelfSent',
     'openHelp',
     (isOpenRequest || status === 'returnedWrongAddress') && 'closeCase',
