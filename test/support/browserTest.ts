@@ -10,8 +10,8 @@ function isExternalUrl({ protocol, hostname }: URL): boolean {
 }
 
 /**
- * The base of end-to-end tests and screenshot scenes. A test fails on an uncaught page error and
- * on a request to another host, which is blocked.
+ * The base of end-to-end tests and screenshot scenes. A test fails on an uncaught or logged error
+ * and on a request to another host, which is blocked.
  */
 export const browserTest = baseTest.extend<object, { appBundle: AppBundle }>({
   appBundle: [
@@ -22,15 +22,21 @@ export const browserTest = baseTest.extend<object, { appBundle: AppBundle }>({
 
   async context({ context, appBundle }, provide) {
     const problems: string[] = [];
-    context.on('weberror', (webError) => {
-      const { stack, message } = webError.error();
-      problems.push(
-        `Uncaught error: ${stack ?? message}`.replaceAll(appBundle.scriptUrl, 'bundle'),
-      );
+    function reportProblem(description: string) {
+      problems.push(description.replaceAll(appBundle.scriptUrl, 'bundle'));
+      // Closing the pages fails the pending step at once instead of at its timeout.
+      for (const page of context.pages()) void page.close({ reason: problems[0] });
+    }
+
+    context.on('weberror', (webError) => reportProblem(`Uncaught: ${webError.error().stack}`));
+    // React logs what an error boundary catches. Chromium's own messages have no arguments.
+    context.on('console', (message) => {
+      const isAppError = message.type() === 'error' && message.args().length > 0;
+      if (isAppError) reportProblem(`console.error: ${message.text()}`);
     });
-    await context.route(isExternalUrl, (route) => {
-      problems.push(`External request: ${route.request().url()}`);
-      return route.abort();
+    await context.route(isExternalUrl, async (route) => {
+      await route.abort();
+      reportProblem(`External request: ${route.request().url()}`);
     });
     await serveAppBundle(context, appBundle);
     await provide(context);

@@ -12,15 +12,10 @@ const LAUNCH_TIMEOUT_MS = 60_000;
 
 /** Loads the app on whatever the device has stored: a cold start. */
 export async function launchApp(page: Page): Promise<void> {
-  const crash = page
-    .waitForEvent('pageerror', { timeout: 0 })
-    .then((error) => Promise.reject(error));
-  const launch = page.goto('/').then(() =>
-    page.waitForFunction(() => window.automation?.isReady(), null, {
-      timeout: LAUNCH_TIMEOUT_MS,
-    }),
-  );
-  await Promise.race([launch, crash]);
+  await page.goto('/');
+  await page.waitForFunction(() => window.automation?.isReady(), null, {
+    timeout: LAUNCH_TIMEOUT_MS,
+  });
 }
 
 /** Stores `initialState` through the app's own repositories, then starts the app. */

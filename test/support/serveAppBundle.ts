@@ -1,7 +1,6 @@
 import type { BrowserContext } from '@playwright/test';
 
 export interface AppBundle {
-  html: string;
   scriptUrl: string;
   script: string;
 }
@@ -18,17 +17,16 @@ export async function fetchAppBundle(metroUrl: string): Promise<AppBundle> {
   const scriptPath = /<script src="([^"]+)"/.exec(html)?.[1];
   if (!scriptPath) throw new Error(`The page at metroUrl=${metroUrl} has no script`);
   const scriptUrl = new URL(scriptPath, metroUrl).href;
-  return { html, scriptUrl, script: await fetchText(scriptUrl) };
+  return { scriptUrl, script: await fetchText(scriptUrl) };
 }
 
-/** Serves one fixed build, so that a source edit during a run neither reloads nor changes it. */
+/**
+ * Serves one fixed build, so that a source edit during a run neither reloads nor changes it.
+ * The page itself is not intercepted: Chromium would then deny it access to loopback addresses.
+ */
 export async function serveAppBundle(context: BrowserContext, bundle: AppBundle): Promise<void> {
-  const { origin, href } = new URL(bundle.scriptUrl);
-  await context.route(`${origin}/`, (route) =>
-    route.fulfill({ contentType: 'text/html', body: bundle.html }),
-  );
   await context.route(
-    (url) => url.href === href,
+    (url) => url.href === bundle.scriptUrl,
     (route) =>
       route.fulfill({ contentType: 'text/javascript; charset=utf-8', body: bundle.script }),
   );

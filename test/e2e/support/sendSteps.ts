@@ -40,8 +40,10 @@ export function getPayAndSendButton(page: Page): Locator {
 
 /** Taps Pay & Send on the preview and returns the test payment page. */
 export async function openPaymentPage(page: Page): Promise<Page> {
-  const popup = page.waitForEvent('popup');
-  await getPayAndSendButton(page).click();
+  const [popup] = await Promise.all([
+    page.waitForEvent('popup'),
+    getPayAndSendButton(page).click(),
+  ]);
   return popup;
 }
 
