@@ -8,7 +8,7 @@ import type { NotificationData } from '../../utils/api/pushSchema';
 import type { RentCase } from '../../utils/case/caseSchema';
 import { useServices } from '../app/useServices';
 import { useRefreshOfficialData } from '../officialData/useOfficialData';
-import { useRefreshOrders } from '../send/useOrders';
+import { useRefreshOrders } from '../send/useRefreshOrders';
 
 function findTargetCase(cases: RentCase[], data: NotificationData): RentCase | undefined {
   if (data.type === 'rateDrop') return undefined;
