@@ -10,7 +10,7 @@ const STYLE = `
   strong { display: block; margin: 4px 0 20px; font-size: 36px; line-height: 44px; }
   p { margin: 0 0 12px; padding: 12px; border-radius: 8px; background: #eef0f4; }
   p[role='alert'] { background: #fde7e9; color: #9b1c2a; }
-  button { width: 100%; min-height: 52px; margin-top: 12px; border: 1px solid #1f2430;
+  button { width: 100%; margin-top: 12px; padding: 13px; border: 1px solid #1f2430;
     border-radius: 8px; background: #fff; color: inherit; font: inherit; font-weight: 600; }
   button[value='paid'] { background: #1f2430; color: #fff; }
   button:active { opacity: 0.7; }
@@ -43,7 +43,7 @@ export function renderCheckoutPage(session: Session): string {
 <meta name="viewport" content="width=device-width, initial-scale=1">
 <title>Test payment</title>
 <style>${STYLE}</style>
-<header>Test payment page. No money is moved.</header>
+<header>Test page. No money is moved.</header>
 <main>
   <section>
     <h1>${escapeHtml(session.productName)}</h1>

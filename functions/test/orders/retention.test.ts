@@ -70,7 +70,7 @@ test('a paid order gets its TTL only after 30 days of tracking', async () => {
   await orders.reconcileAfter(29 * DAY_MS);
   expect(await getRetentionDayCount(orders, order)).toBeNull();
   await orders.reconcileAfter(DAY_MS);
-  expect(await getRetentionDayCount(orders, order)).toBe(400);
+  expect(await getRetentionDayCount(orders, order)).toBe(400 - 30);
 });
 
 test('a finished order causes no further provider request', async () => {

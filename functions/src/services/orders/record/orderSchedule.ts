@@ -65,7 +65,7 @@ function getQueue({
 }
 
 /** Returns the derived fields that `reconcileMailings` and the TTL policy query. */
-export function getScheduleFields(order: OrderRecord, nowMs: number) {
+export function getScheduleFields(order: OrderRecord) {
   const checkTimes = [getStatusCheckAtMs(order), order.draftSweepAtMs].filter(
     (timeMs) => timeMs !== null,
   );
@@ -75,6 +75,6 @@ export function getScheduleFields(order: OrderRecord, nowMs: number) {
   return {
     nextCheckAtMs: isFinished ? null : Math.min(...checkTimes),
     queue: getQueue(order),
-    expiresAt: isFinished ? new Date(nowMs + orderRetentionMs) : null,
+    expiresAt: isFinished ? new Date(order.changedAtMs + orderRetentionMs) : null,
   };
 }

@@ -42,7 +42,7 @@ export async function readOwnOrder(context: ServerContext, paymentId: string, ow
 }
 
 export function writeOrder(context: ServerContext, transaction: Transaction, order: OrderRecord) {
-  const document = { ...order, ...getScheduleFields(order, context.clock.getNow().getTime()) };
+  const document = { ...order, ...getScheduleFields(order) };
   transaction.set(getOrderCollection(context).doc(order.paymentId), document);
 }
 

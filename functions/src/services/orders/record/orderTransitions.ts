@@ -2,6 +2,8 @@ import type { FailureReason, RefundStatus } from '../../../../../src/utils/api/o
 import type { Checkout } from '../PaymentProvider';
 import { isAwaitingHandover, type OrderChanges, type OrderRecord } from './OrderRecord';
 
+type PaidCheckout = Extract<Checkout, { status: 'paid' }>;
+
 /** Ends an order whose letter can never go out and whose page can never be paid. */
 export function endOrder(order: OrderRecord, reason: FailureReason): OrderChanges {
   const changes = { stopReason: null, mailingStatus: 'failed', failureReason: reason } as const;
@@ -33,16 +35,15 @@ export function requestUnpaidStop(order: OrderRecord, reason: FailureReason): Or
   return order.paymentStatus === 'pending' ? requestStop(order, reason) : {};
 }
 
-function applyPayment(
-  order: OrderRecord,
-  { chargeId, amountCents, currency }: Extract<Checkout, { status: 'paid' }>,
-): OrderChanges {
-  const changes = { paymentStatus: 'paid', chargeId } as const;
+export function isAmountCorrect(order: OrderRecord, checkout: PaidCheckout): boolean {
+  return checkout.amountCents === order.amountCents && checkout.currency === 'chf';
+}
+
+function applyPayment(order: OrderRecord, checkout: PaidCheckout): OrderChanges {
+  const changes = { paymentStatus: 'paid', chargeId: checkout.chargeId } as const;
   // The draft of a failed order is deleted, so a payment reported after its end is returned.
   if (order.paymentStatus === 'failed') return { ...changes, refundStatus: 'pending' };
-  if (amountCents !== order.amountCents || currency !== 'chf') {
-    return { ...changes, stopReason: 'partnerFailure' };
-  }
+  if (!isAmountCorrect(order, checkout)) return { ...changes, stopReason: 'partnerFailure' };
   // A payment beats an expiry or an edit, but not the tenant's cancellation.
   const isStopVoid = order.stopReason === 'expired' || order.stopReason === 'superseded';
   return { ...changes, stopReason: isStopVoid ? null : order.stopReason };

@@ -3,15 +3,14 @@ import type { Checkout } from '../PaymentProvider';
 import type { OrderRecord } from '../record/OrderRecord';
 import { getTimeoutAtMs } from '../record/orderSchedule';
 import { updateOrder } from '../record/orderStore';
-import { applyCheckout, requestUnpaidStop } from '../record/orderTransitions';
+import { applyCheckout, isAmountCorrect, requestUnpaidStop } from '../record/orderTransitions';
 
 export function recordCheckout(context: OrderContext, order: OrderRecord, checkout: Checkout) {
   const { paymentId } = order;
   const isUnexpectedPayment =
     checkout.status === 'paid' &&
     (checkout.checkoutId !== order.checkoutId ||
-      checkout.amountCents !== order.amountCents ||
-      checkout.currency !== 'chf' ||
+      !isAmountCorrect(order, checkout) ||
       order.paymentStatus === 'failed');
   if (isUnexpectedPayment) {
     const fields = { paymentId, chargeId: checkout.chargeId };
