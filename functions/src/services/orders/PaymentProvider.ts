@@ -9,7 +9,7 @@ export type Checkout = { checkoutId: string } & (
   | { status: 'paid'; chargeId: string; amountCents: number | null; currency: string | null }
 );
 
-export interface CheckoutRequest {
+interface CheckoutRequest {
   paymentId: string;
   /** The short code that the tenant quotes, made searchable on the charge. */
   reference: string;
