@@ -1,4 +1,4 @@
-const { withAndroidManifest, withInfoPlist } = require('expo/config-plugins');
+const { withDangerousMod } = require('expo/config-plugins');
 const v = require('valibot');
 
 const textSchema = v.pipe(v.string(), v.trim(), v.nonEmpty('must not be empty'));
@@ -33,10 +33,13 @@ function assertReleaseEnvironment(environment, platform) {
  * Commands that only read the configuration, such as `eas init`, work without them.
  */
 function withReleaseConfiguration(config, environment) {
-  const createValidationMod = (platform) => (modConfig) => {
-    assertReleaseEnvironment(environment, platform);
-    return modConfig;
-  };
+  const createValidationMod = (platform) => [
+    platform,
+    (modConfig) => {
+      assertReleaseEnvironment(environment, platform);
+      return modConfig;
+    },
+  ];
   const releaseConfig = {
     ...config,
     android: { ...config.android, googleServicesFile: environment.GOOGLE_SERVICES_JSON },
@@ -48,8 +51,9 @@ function withReleaseConfiguration(config, environment) {
       operatorEmail: environment.SENKLI_OPERATOR_EMAIL,
     },
   };
-  return withAndroidManifest(
-    withInfoPlist(releaseConfig, createValidationMod('ios')),
+  // Unlike other mods, this kind does not run when EAS inspects the configuration locally.
+  return withDangerousMod(
+    withDangerousMod(releaseConfig, createValidationMod('ios')),
     createValidationMod('android'),
   );
 }

@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsTextLarge } from '../../theme/useIsTextLarge';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { IconTile } from '../ui/IconTile';
@@ -13,11 +14,12 @@ interface TopicCardProps {
 
 /** One subject of the privacy notice or the terms. */
 export function TopicCard({ icon, title, children }: TopicCardProps) {
+  const isTextLarge = useIsTextLarge();
   return (
     <Card>
       <View style={styles.heading}>
-        <IconTile icon={icon} />
-        <AppText role="heading" weight="semibold" maxFontSizeMultiplier={1.4}>
+        {!isTextLarge && <IconTile icon={icon} />}
+        <AppText role="heading" weight="semibold">
           {title}
         </AppText>
       </View>

@@ -4,25 +4,23 @@ import { useShowToast } from '../../components/layout/Toast';
 import { createDataExport } from '../../services/privacy/createDataExport';
 import { useServices } from '../app/useServices';
 import { useToday } from '../app/useToday';
-
-const MIME_TYPE = 'application/zip';
+import { useShareFile } from '../send/useShareFile';
 
 export function useExportData(): { exportData: () => void; isExporting: boolean } {
   const { t } = useTranslation();
   const services = useServices();
   const showToast = useShowToast();
+  const { shareFile } = useShareFile();
   const fileName = `Senkli-${useToday()}.zip`;
 
   const { mutate, isPending } = useMutation({
     async mutationFn() {
-      const { zipBytes, skippedItemCount } = await createDataExport(services);
-      const uri = await services.fileStore.writeTemporaryFile(fileName, zipBytes, MIME_TYPE);
-      await services.sharing.shareFile({ uri, fileName, mimeType: MIME_TYPE });
-      return skippedItemCount;
-    },
-    onSuccess(count) {
-      if (count === 0) return;
-      showToast({ tone: 'warning', text: t('settings.exportData.incomplete', { count }) });
+      const { zipBytes, skippedItemCount: count } = await createDataExport(services);
+      // Shown first, so that a failure to share replaces it.
+      if (count > 0) {
+        showToast({ tone: 'warning', text: t('settings.exportData.incomplete', { count }) });
+      }
+      await shareFile({ fileName, mimeType: 'application/zip', bytes: zipBytes });
     },
     onError: () => showToast({ tone: 'error', text: t('common.shareFailed') }),
   });

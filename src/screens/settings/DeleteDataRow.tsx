@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '../../components/layout/ConfirmSheet';
 import { useShowToast } from '../../components/layout/Toast';
-import { AppText } from '../../components/ui/AppText';
 import { ListRow } from '../../components/ui/ListRow';
 import { Notice } from '../../components/ui/Notice';
 import { useCases } from '../../hooks/app/useCases';
@@ -40,14 +39,15 @@ export function DeleteDataRow({ onDeleted }: { onDeleted: () => void }) {
   const { t } = useTranslation();
   const showToast = useShowToast();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const { deleteData, isDeleting } = useDeleteAllData({
-    onSuccess() {
-      setIsSheetOpen(false);
-      onDeleted();
-      showToast({ tone: 'success', text: t('settings.deleteData.done') });
-    },
-    onError: () => showToast({ tone: 'error', text: t('settings.deleteData.failed') }),
-  });
+  const { deleteData, isDeleting, isDeleted } = useDeleteAllData();
+
+  // Leaving removes the screen that presents the sheet, so it waits until the sheet is gone.
+  function leaveIfDeleted() {
+    if (!isDeleted) return;
+    onDeleted();
+    showToast({ tone: 'success', text: t('settings.deleteData.done') });
+  }
+
   return (
     <>
       <ListRow
@@ -57,20 +57,18 @@ export function DeleteDataRow({ onDeleted }: { onDeleted: () => void }) {
         onPress={() => setIsSheetOpen(true)}
       />
       <ConfirmSheet
-        isVisible={isSheetOpen}
+        isVisible={isSheetOpen && !isDeleted}
         title={t('settings.deleteData.question')}
-        text={t('settings.deleteData.text')}
+        text={`${t('settings.deleteData.text')}\n\n${t('settings.deleteData.server')}`}
         confirmLabel={t('settings.deleteData.confirm')}
         isDestructive
         isLoading={isDeleting}
         onConfirm={deleteData}
+        onDismissed={leaveIfDeleted}
         // A started deletion cannot be cancelled, so the sheet stays until it ends.
         onClose={() => setIsSheetOpen(isDeleting)}
       >
         <DeletionNotices />
-        <AppText variant="secondary" color="textSecondary">
-          {t('settings.deleteData.server')}
-        </AppText>
       </ConfirmSheet>
     </>
   );
