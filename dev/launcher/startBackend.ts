@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { chromium } from '@playwright/test';
 import express from 'express';
+import { endpoints } from '../../src/utils/api/endpoints';
 import { getLaunchOptions } from '../chromium/launchOptions';
 import { assertPortsFree } from './assertPortsFree';
 import { buildFunctions } from './buildFunctions';
@@ -8,6 +9,7 @@ import type { Launcher } from './runLauncher';
 import { getClockPath, getStackDirectory } from './settings';
 import { assertJavaInstalled, startEmulators } from './startEmulators';
 import {
+  getFunctionsUrl,
   getPort,
   portOffsets,
   type StackAddress,
@@ -31,6 +33,13 @@ export async function assertBackendCanStart(address: StackAddress): Promise<void
   await assertPortsFree(address, backendServices);
 }
 
+/** The emulator starts a process on each function's first request, which takes seconds. */
+async function warmUpFunctions(address: StackAddress): Promise<void> {
+  const sendPreflight = (name: string) =>
+    fetch(`${getFunctionsUrl(address)}/${name}`, { method: 'OPTIONS' });
+  await Promise.all(Object.keys(endpoints).map(sendPreflight));
+}
+
 /** Starts everything except Metro. The dev server listens last, so it signals readiness. */
 export async function startBackend(launcher: Launcher, address: StackAddress): Promise<Controls> {
   await buildFunctions(launcher, address);
@@ -45,6 +54,7 @@ export async function startBackend(launcher: Launcher, address: StackAddress): P
   await controls.stack.runJob('refreshOfficialData').catch((cause: unknown) => {
     throw new Error(`No function runs. See the logs in ${getStackDirectory(address)}`, { cause });
   });
+  await warmUpFunctions(address);
 
   const server = express()
     .use(createPreviewRouter(clock, browser, getPort(address, 'browserMetro')))

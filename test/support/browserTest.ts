@@ -1,5 +1,5 @@
 import { test as baseTest, expect } from '@playwright/test';
-import { fetchAppBundle, serveAppBundle, type AppBundle } from './serveAppBundle';
+import { serveAppBundle, type AppBundle } from './serveAppBundle';
 import { metroUrl, testStackAddress } from './testServers';
 
 /** A cold Metro transforms every module for the first bundle. */
@@ -16,7 +16,11 @@ function isExternalUrl({ protocol, hostname }: URL): boolean {
 export const browserTest = baseTest.extend<object, { appBundle: AppBundle }>({
   appBundle: [
     // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from the pattern.
-    async ({}, provide) => provide(await fetchAppBundle(metroUrl)),
+    async ({}, provide) => {
+      const appBundle = await serveAppBundle(metroUrl);
+      await provide(appBundle);
+      await appBundle.close();
+    },
     { scope: 'worker', timeout: BUNDLE_TIMEOUT_MS },
   ],
 
@@ -38,7 +42,7 @@ export const browserTest = baseTest.extend<object, { appBundle: AppBundle }>({
       await route.abort();
       reportProblem(`External request: ${route.request().url()}`);
     });
-    await serveAppBundle(context, appBundle);
+    await appBundle.addRoutes(context);
     await provide(context);
     expect(problems).toEqual([]);
   },

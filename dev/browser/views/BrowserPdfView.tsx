@@ -20,11 +20,16 @@ export function BrowserPdfView({ uri, variant, accessibilityLabel, onError }: Pd
   useEffect(() => {
     let isActive = true;
     async function showPages() {
-      pagesRef.current?.replaceChildren();
-      for await (const canvas of renderPdfPages(uri, isDocument ? Infinity : 1)) {
+      const container = pagesRef.current;
+      if (!container) return;
+      // A screen beneath the current one has no width.
+      const widthPixels = (container.clientWidth || window.innerWidth) * window.devicePixelRatio;
+      const canvases: HTMLCanvasElement[] = [];
+      for await (const canvas of renderPdfPages(uri, isDocument ? Infinity : 1, widthPixels)) {
         if (!isActive) return;
-        pagesRef.current?.append(canvas);
+        canvases.push(canvas);
       }
+      if (isActive) container.replaceChildren(...canvases);
     }
     showPages()
       .catch(() => isActive && reportError())
@@ -32,7 +37,7 @@ export function BrowserPdfView({ uri, variant, accessibilityLabel, onError }: Pd
     return () => {
       isActive = false;
     };
-  }, [uri, isDocument]);
+  }, [uri, isDocument, zoom]);
 
   return (
     <div

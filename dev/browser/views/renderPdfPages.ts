@@ -1,9 +1,6 @@
 import type * as PdfJs from 'pdfjs-dist';
 import { devServerUrl } from '../stackAddress';
 
-/** About 170 dpi on A4: small print stays legible at the largest zoom. */
-const CANVAS_WIDTH_PIXELS = 1400;
-
 // pdf.js uses `import.meta` and a module worker, so the dev server delivers it unbundled.
 async function loadPdfJs(): Promise<typeof PdfJs> {
   const moduleUrl = `${devServerUrl}/pdfjs/pdf.min.mjs`;
@@ -12,8 +9,11 @@ async function loadPdfJs(): Promise<typeof PdfJs> {
   return pdfJs;
 }
 
-async function renderPage(page: PdfJs.PDFPageProxy): Promise<HTMLCanvasElement> {
-  const scale = CANVAS_WIDTH_PIXELS / page.getViewport({ scale: 1 }).width;
+async function renderPage(
+  page: PdfJs.PDFPageProxy,
+  widthPixels: number,
+): Promise<HTMLCanvasElement> {
+  const scale = widthPixels / page.getViewport({ scale: 1 }).width;
   const viewport = page.getViewport({ scale });
   const canvas = document.createElement('canvas');
   canvas.width = viewport.width;
@@ -26,7 +26,7 @@ async function renderPage(page: PdfJs.PDFPageProxy): Promise<HTMLCanvasElement> 
 }
 
 /** Yields one canvas per page of the PDF at `uri`, up to `maxPageCount`. */
-export async function* renderPdfPages(uri: string, maxPageCount: number) {
+export async function* renderPdfPages(uri: string, maxPageCount: number, widthPixels: number) {
   const [pdfJs, data] = await Promise.all([
     loadPdfJs(),
     fetch(uri).then((response) => response.arrayBuffer()),
@@ -34,7 +34,7 @@ export async function* renderPdfPages(uri: string, maxPageCount: number) {
   const pdf = await pdfJs.getDocument({ data, isEvalSupported: false }).promise;
   try {
     for (let pageNumber = 1; pageNumber <= Math.min(pdf.numPages, maxPageCount); pageNumber++) {
-      yield await renderPage(await pdf.getPage(pageNumber));
+      yield await renderPage(await pdf.getPage(pageNumber), widthPixels);
     }
   } finally {
     await pdf.destroy();
