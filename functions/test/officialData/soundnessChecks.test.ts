@@ -1,15 +1,24 @@
 import { describe, expect, test } from 'vitest';
+import { bundledOfficialData } from '../../../src/data/bundledOfficialData';
 import { officialDataFixture } from '../../../test/fixtures/officialDataFixture';
+import { findCpiDefects } from '../../src/services/officialData/cpiChecks';
 import {
   fetchVerifiedCpiSeries,
   fetchVerifiedRates,
 } from '../../src/services/officialData/fetchVerifiedData';
 import { findRateDrop } from '../../src/services/officialData/findRateDrop';
+import { findRateDefects } from '../../src/services/officialData/rateChecks';
 import { createFakeOfficialDataSource } from './createFakeOfficialDataSource';
 
 const { rateHistory } = officialDataFixture;
 const createRow = (validFrom: string, rateBasisPoints: number) => ({ validFrom, rateBasisPoints });
 const appendRow = (validFrom: string, rate: number) => [...rateHistory, createRow(validFrom, rate)];
+
+test('the bundled data has no defect', () => {
+  const { rateCheckedDate } = bundledOfficialData;
+  expect(findRateDefects(bundledOfficialData.rateHistory, rateCheckedDate)).toEqual([]);
+  expect(findCpiDefects(bundledOfficialData.cpiSeries, rateCheckedDate)).toEqual([]);
+});
 
 describe('fetchVerifiedRates', () => {
   const verifyRates = (content: object) =>

@@ -1,5 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet, View } from 'react-native';
+import { useIsTextLarge } from '../../theme/useIsTextLarge';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { IconTile } from '../ui/IconTile';
@@ -11,10 +12,11 @@ interface DisclaimerCardProps {
 }
 
 export function DisclaimerCard({ icon, title, text }: DisclaimerCardProps) {
+  const isTextLarge = useIsTextLarge();
   return (
     <Card gap={8}>
       <View style={styles.titleRow}>
-        <IconTile icon={icon} />
+        {!isTextLarge && <IconTile icon={icon} />}
         <AppText role="heading" weight="semibold">
           {title}
         </AppText>

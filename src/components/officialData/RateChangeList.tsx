@@ -4,6 +4,7 @@ import Flag from 'lucide-react-native/icons/flag';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../../locales/useFormat';
+import { useIsTextLarge } from '../../theme/useIsTextLarge';
 import { formatRate } from '../../utils/format/formatNumbers';
 import type { RateRow } from '../../utils/officialData/officialDataSchema';
 import { getRateChanges } from '../../utils/officialData/rateHistory';
@@ -25,6 +26,7 @@ function getChangeKind(row: RateRow, previousRow: RateRow | undefined) {
 function RateChangeRow({ row, previousRow }: { row: RateRow; previousRow: RateRow | undefined }) {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
+  const isTextLarge = useIsTextLarge();
   const kind = getChangeKind(row, previousRow);
   const date = formatDate(row.validFrom, 'medium');
   const rate = formatRate(row.rateBasisPoints);
@@ -33,7 +35,7 @@ function RateChangeRow({ row, previousRow }: { row: RateRow; previousRow: RateRo
   });
   return (
     <View accessible aria-label={`${date}, ${rate}, ${change}`} style={styles.row}>
-      <IconTile {...changeTiles[kind]} />
+      {!isTextLarge && <IconTile {...changeTiles[kind]} />}
       <View style={styles.texts}>
         <View style={styles.figures}>
           <AppText weight="medium">{date}</AppText>

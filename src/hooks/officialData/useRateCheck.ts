@@ -18,7 +18,7 @@ export function useRateCheck(): { checkRate: () => void; isChecking: boolean } {
       const rate = formatRate(getLatestRate(rateHistory).rateBasisPoints);
       showToast(
         isRateStale(rateHistory, clock.getNow())
-          ? { tone: 'error', text: t('officialData.check.pending') }
+          ? { tone: 'warning', text: t('officialData.check.pending') }
           : { tone: 'success', text: t('officialData.check.current', { rate }) },
       );
     },

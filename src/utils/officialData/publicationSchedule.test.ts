@@ -1,11 +1,11 @@
-import { bundledOfficialData } from '../../data/bundledOfficialData';
+import { officialDataFixture } from '../../../test/fixtures/officialDataFixture';
 import { getNextPublicationDate, isPublicationDue, isRateStale } from './publicationSchedule';
 import { getPublicationDate } from './rateHistory';
 
 const createHistory = (validFrom: string) => [{ validFrom, rateBasisPoints: 125 }];
 
 test('the schedule predicts every publication in the BWO table up to 2026', () => {
-  const rows = bundledOfficialData.rateHistory.slice(0, 74);
+  const rows = officialDataFixture.rateHistory;
   const predictedDates = rows.slice(0, -1).map((row) => getNextPublicationDate([row]));
   expect(predictedDates).toEqual(rows.slice(1).map(getPublicationDate));
 });

@@ -20,3 +20,8 @@ jest.mock('react-native/Libraries/Modal/Modal', () => ({
   __esModule: true,
   default: require('../../fakes/FakeModal').FakeModal,
 }));
+
+// Expected figures stay valid when a release updates the bundled data.
+jest.mock('../../../src/data/bundledOfficialData', () => ({
+  bundledOfficialData: require('../../fixtures/officialDataFixture').officialDataFixture,
+}));
