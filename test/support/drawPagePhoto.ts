@@ -36,3 +36,26 @@ export async function drawPagePhoto(page: Page, options: PhotoOptions): Promise<
   }, options);
   return Buffer.from(dataUri.split(',')[1], 'base64');
 }
+
+export const CAMERA_LOCATION = '47.42N 9.37E';
+
+/** Adds EXIF data as a phone held upright writes it: "turn 90° clockwise", and a location. */
+export function addCameraMetadata(jpeg: Buffer): Buffer {
+  const tiff = [
+    '4d4d002a00000008', // Big-endian; the first directory is at offset 8.
+    '0002', // Two entries.
+    '011200030000000100060000', // Orientation 6.
+    '882500040000000100000026', // The GPS directory is at offset 38.
+    '00000000',
+    '0001', // One GPS entry.
+    '001c00070000000c00000038', // GPSAreaInformation: 12 bytes at offset 56.
+    '00000000',
+  ].join('');
+  const payload = Buffer.concat([
+    Buffer.from('Exif\0\0'),
+    Buffer.from(tiff, 'hex'),
+    Buffer.from(CAMERA_LOCATION),
+  ]);
+  const segmentHeader = Buffer.from([0xff, 0xe1, 0, payload.length + 2]);
+  return Buffer.concat([jpeg.subarray(0, 2), segmentHeader, payload, jpeg.subarray(2)]);
+}

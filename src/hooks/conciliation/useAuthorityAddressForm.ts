@@ -1,17 +1,10 @@
 import { valibotResolver } from '@hookform/resolvers/valibot';
-import * as v from 'valibot';
-import { createAddressValues, namedAddressFormSchema } from '../../utils/address/addressForm';
+import { createAddressValues, recipientFormSchema } from '../../utils/address/addressForm';
 import type { RentCase } from '../../utils/case/caseSchema';
 import type { SelectedAuthority } from '../../utils/case/conciliationSchema';
 import { changeConciliation } from '../../utils/conciliation/changeConciliation';
-import { doesAddressFitWindow } from '../../utils/letters/addressWindow';
 import { useDraftForm } from '../app/useDraftForm';
 import { useFormValues } from '../app/useFormValues';
-
-const recipientFormSchema = v.pipe(
-  namedAddressFormSchema,
-  v.forward(v.check(doesAddressFitWindow, 'exceedsWindow'), ['name']),
-);
 
 /** Saving an address also confirms it. */
 export function useAuthorityAddressForm(

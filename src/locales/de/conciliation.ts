@@ -104,9 +104,9 @@ export const conciliation: Catalogue['conciliation'] = {
     title: 'Wer ist beteiligt?',
     phoneNumber: 'Ihre Telefonnummer',
     phoneHint: 'Damit die Behörde Sie erreicht. Sie steht auf jedem Exemplar.',
-    phoneMissing: 'Geben Sie Ihre Telefonnummer ein',
+    phoneMissing: 'Geben Sie Ihre Telefonnummer ein.',
     phoneMalformed:
-      'Geben Sie die ganze Nummer ein, etwa 079 123 45 67, oder mit + und Landesvorwahl',
+      'Geben Sie die ganze Nummer ein, etwa 079 123 45 67, oder mit + und Landesvorwahl.',
     landlord: 'Vermieterschaft',
     landlordHint: 'Gegenpartei ist die Vermieterschaft laut Mietvertrag, nicht die Verwaltung.',
     useManagerAddress: 'Adresse der Verwaltung verwenden (c/o)',
@@ -202,8 +202,8 @@ export const conciliation: Catalogue['conciliation'] = {
     date: 'Datum des Ergebnisses',
     noAgreementText:
       'Sie können ans Gericht gelangen, in der Regel innert 30 Tagen. Ihre Frist steht im Dokument der Behörde. Senkli überwacht sie nicht: Lassen Sie sich bald beraten.',
-    kindMissing: 'Wählen Sie das Ergebnis',
-    dateOutOfRange: 'Wählen Sie ein Datum zwischen Ihrem Begehren und heute',
+    kindMissing: 'Wählen Sie das Ergebnis.',
+    dateOutOfRange: 'Wählen Sie ein Datum zwischen Ihrem Begehren und heute.',
     remove: 'Ergebnis entfernen',
   },
 };

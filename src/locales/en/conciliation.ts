@@ -99,8 +99,9 @@ export const conciliation = {
     title: 'Who is involved?',
     phoneNumber: 'Your telephone number',
     phoneHint: 'So that the authority can reach you. It appears on every copy.',
-    phoneMissing: 'Enter your telephone number',
-    phoneMalformed: 'Enter the whole number, such as 079 123 45 67, or with + and the country code',
+    phoneMissing: 'Enter your telephone number.',
+    phoneMalformed:
+      'Enter the whole number, such as 079 123 45 67, or with + and the country code.',
     landlord: 'Landlord',
     landlordHint:
       'The opposing party is the landlord named in your lease, not the property manager.',
@@ -193,8 +194,8 @@ export const conciliation = {
     date: 'Date of the outcome',
     noAgreementText:
       'You can take the case to court, usually within 30 days. The authority’s document names your deadline. Senkli does not track it: get advice soon.',
-    kindMissing: 'Choose how it ended',
-    dateOutOfRange: 'Choose a date between your request and today',
+    kindMissing: 'Choose how it ended.',
+    dateOutOfRange: 'Choose a date between your request and today.',
     remove: 'Remove the outcome',
   },
 } as const;

@@ -102,9 +102,9 @@ export const conciliation: Catalogue['conciliation'] = {
     title: 'Qui est concerné\u00a0?',
     phoneNumber: 'Votre numéro de téléphone',
     phoneHint: 'Pour que l’autorité puisse vous joindre. Il figure sur chaque exemplaire.',
-    phoneMissing: 'Saisissez votre numéro de téléphone',
+    phoneMissing: 'Saisissez votre numéro de téléphone.',
     phoneMalformed:
-      'Saisissez le numéro complet, par exemple 079 123 45 67, ou avec + et l’indicatif du pays',
+      'Saisissez le numéro complet, par exemple 079 123 45 67, ou avec + et l’indicatif du pays.',
     landlord: 'Bailleur',
     landlordHint: 'La partie adverse est le bailleur désigné dans le bail, et non la gérance.',
     useManagerAddress: 'Utiliser l’adresse de la gérance (c/o)',
@@ -199,8 +199,8 @@ export const conciliation: Catalogue['conciliation'] = {
     date: 'Date du résultat',
     noAgreementText:
       'Vous pouvez saisir le tribunal, en général dans les 30 jours. Le document de l’autorité indique votre délai. Senkli ne le suit pas\u00a0: demandez vite conseil.',
-    kindMissing: 'Choisissez le résultat',
-    dateOutOfRange: 'Choisissez une date entre votre demande et aujourd’hui',
+    kindMissing: 'Choisissez le résultat.',
+    dateOutOfRange: 'Choisissez une date entre votre demande et aujourd’hui.',
     remove: 'Retirer le résultat',
   },
 };

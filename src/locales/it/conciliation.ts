@@ -101,9 +101,9 @@ export const conciliation: Catalogue['conciliation'] = {
     title: 'Chi è coinvolto?',
     phoneNumber: 'Il Suo numero di telefono',
     phoneHint: 'Affinché l’autorità possa contattarLa. Figura su ogni esemplare.',
-    phoneMissing: 'Inserisca il Suo numero di telefono',
+    phoneMissing: 'Inserisca il Suo numero di telefono.',
     phoneMalformed:
-      'Inserisca il numero completo, ad esempio 079 123 45 67, oppure con + e il prefisso del Paese',
+      'Inserisca il numero completo, ad esempio 079 123 45 67, oppure con + e il prefisso del Paese.',
     landlord: 'Locatore',
     landlordHint: 'La controparte è il locatore indicato nel contratto, non l’amministrazione.',
     useManagerAddress: 'Usa l’indirizzo dell’amministrazione (c/o)',
@@ -197,8 +197,8 @@ export const conciliation: Catalogue['conciliation'] = {
     date: 'Data dell’esito',
     noAgreementText:
       'Può rivolgersi al giudice, di regola entro 30 giorni. Il termine figura nel documento dell’autorità. Senkli non lo controlla: chieda presto una consulenza.',
-    kindMissing: 'Scelga l’esito',
-    dateOutOfRange: 'Scelga una data tra la Sua richiesta e oggi',
+    kindMissing: 'Scelga l’esito.',
+    dateOutOfRange: 'Scelga una data tra la Sua richiesta e oggi.',
     remove: 'Rimuovi l’esito',
   },
 };
