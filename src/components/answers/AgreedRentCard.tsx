@@ -16,15 +16,16 @@ export function AgreedRentCard({ rentCase, today }: { rentCase: RentCase; today:
   const agreedRent = getAgreedRent(rentCase);
   const savings = calculateSavings(rentCase, today);
   if (!agreedRent) return null;
-  const instructionKey =
-    today < agreedRent.startDate ? 'standingOrderBefore' : 'standingOrderAfter';
+  const phase = today < agreedRent.startDate ? 'before' : 'after';
   return (
     <RowCard>
       <ListRow
         icon={Repeat}
         tone="success"
-        title={t('cases.detail.standingOrder')}
-        subtitle={t(`cases.detail.${instructionKey}`, { date: formatDate(agreedRent.startDate) })}
+        title={t(`cases.detail.standingOrder.${phase}.title`)}
+        subtitle={t(`cases.detail.standingOrder.${phase}.text`, {
+          date: formatDate(agreedRent.startDate),
+        })}
       />
       {savings && (
         <ValueRow

@@ -37,7 +37,11 @@ export function AnswerCard({ answer, onChangeAnswer, onChangeOffer }: AnswerCard
       )}
       {answer.kind !== 'accepted' && !isAnswerAccepted(answer) && (
         <View accessible style={styles.reason}>
-          <AppText weight="semibold">{t(`cases.answer.reasons.${answer.reason}.label`)}</AppText>
+          <AppText weight="semibold">
+            {t('cases.detail.reasonGiven', {
+              reason: t(`cases.answer.reasons.${answer.reason}.label`),
+            })}
+          </AppText>
           <AppText variant="secondary" color="textSecondary">
             {t(`cases.answer.reasons.${answer.reason}.explanation`)}
           </AppText>

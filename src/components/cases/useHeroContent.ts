@@ -1,12 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../locales/useFormat';
 import { getCaseDeadlines } from '../../utils/case/caseDeadlines';
-import { findActiveLetter } from '../../utils/case/caseLetters';
 import { countDays, type IsoDate } from '../../utils/dates/isoDate';
 import { formatChf } from '../../utils/format/formatNumbers';
 import { calculateSavings, getAgreedRent } from '../../utils/progress/agreedRent';
 import type { CaseSummary, NextDeadline } from '../../utils/progress/caseSummary';
-import { calculateExpectedHandoverDate } from '../../utils/progress/letterEvents';
 
 interface HeroContent {
   label: string;
@@ -25,15 +23,7 @@ export function useHeroContent(summary: CaseSummary, today: IsoDate): HeroConten
   const { rentCase, status, nextDeadline, claimedSavingCents } = summary;
 
   function formatDateText(
-    key:
-      | 'due'
-      | 'dueProvisional'
-      | 'by'
-      | 'on'
-      | 'sendBy'
-      | 'safeDateWas'
-      | 'expectedHandover'
-      | 'from',
+    key: 'due' | 'dueProvisional' | 'by' | 'on' | 'sendBy' | 'safeDateWas' | 'from',
     date: IsoDate,
   ) {
     return t(`cases.detail.hero.${key}`, { date: formatDate(date, 'medium') });
@@ -82,13 +72,10 @@ export function useHeroContent(summary: CaseSummary, today: IsoDate): HeroConten
       ? t('cases.perMonth', { amount: formatChf(claimedSavingCents) })
       : undefined,
   };
-  const queuedKind = status === 'queued' ? 'request' : status === 'filingQueued' && 'conciliation';
-  const queuedLetter = queuedKind && findActiveLetter(rentCase, queuedKind);
-  if (queuedLetter) {
-    const handoverDate = calculateExpectedHandoverDate(queuedLetter, today);
-    return { ...statusContent, dateText: formatDateText('expectedHandover', handoverDate) };
+  if (!nextDeadline || status === 'queued') return statusContent;
+  if (status === 'filingQueued') {
+    return { ...statusContent, dateText: formatDateText('by', nextDeadline.date) };
   }
-  if (!nextDeadline) return statusContent;
   if (status === 'filingLate') {
     return {
       ...statusContent,

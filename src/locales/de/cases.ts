@@ -23,7 +23,6 @@ export const cases: Catalogue['cases'] = {
       on: 'Am {{date}}',
       sendBy: 'Senden bis {{date}}',
       safeDateWas: 'Sicheres Datum: {{date}}',
-      expectedHandover: 'Bei der Post etwa am {{date}}',
       from: 'Ab {{date}}',
       savedPerMonth: '{{amount}} weniger pro Monat',
     },
@@ -58,16 +57,22 @@ export const cases: Catalogue['cases'] = {
       'Ihr früheres Begehren kann noch gelten. Sein letzter Tag für die Schlichtung ist der {{date}}.',
     openEarlierCase: 'Früheren Fall öffnen',
     answerOf: 'Antwort vom {{date}}',
+    reasonGiven: 'Begründung: {{reason}}',
     extension: 'Ihre Vermieterschaft hat am {{date}} um mehr Zeit gebeten. Das ändert keine Frist.',
     removeExtension: 'Diese Notiz entfernen',
     offerSummary: '{{rent}} ab {{date}}',
     offer: 'Angebot',
     acceptedOffer: 'Von Ihnen angenommenes Angebot',
-    standingOrder: 'Dauerauftrag anpassen',
-    standingOrderBefore:
-      'Die Miete wird meist im Voraus bezahlt. Zahlen Sie den neuen Nettomietzins samt Nebenkosten ab der Zahlung, die auf den {{date}} fällig ist.',
-    standingOrderAfter:
-      'Der neue Nettomietzins gilt seit dem {{date}}. Haben Sie mehr bezahlt, verlangen Sie die Differenz zurück.',
+    standingOrder: {
+      before: {
+        title: 'Dauerauftrag anpassen',
+        text: 'Die Miete wird meist im Voraus bezahlt. Zahlen Sie den neuen Nettomietzins samt Nebenkosten ab der Zahlung, die auf den {{date}} fällig ist.',
+      },
+      after: {
+        title: 'Dauerauftrag prüfen',
+        text: 'Der neue Nettomietzins gilt seit dem {{date}}. Haben Sie mehr bezahlt, verlangen Sie die Differenz zurück.',
+      },
+    },
     savedPerYear: 'Ersparnis pro Jahr',
     viewPdf: 'PDF ansehen · {{date}}',
     viewUnsentPdf: 'PDF ansehen · nicht versandt',
@@ -113,7 +118,7 @@ export const cases: Catalogue['cases'] = {
     hearing: 'Verhandlung',
   },
   home: {
-    emptyTitle: 'Zahlen Sie zu viel Miete?',
+    emptyTitle: 'Zahlen Sie\nzu viel Miete?',
     emptyText:
       'Sinkt der Referenzzinssatz, können Sie eine tiefere Miete verlangen. Prüfen Sie es in zwei Minuten.',
     freeCheck: 'Kostenlose Prüfung',
@@ -128,8 +133,7 @@ export const cases: Catalogue['cases'] = {
     settings: 'Einstellungen',
     rate: 'Referenzzinssatz {{rate}}',
     ratePublished: 'Publiziert am {{date}}',
-    selfSent: 'Ich habe schon selbst ein Begehren gesendet',
-    selfSentText: 'Fristen kostenlos verfolgen',
+    selfSent: 'Begehren schon selbst gesendet?',
     reminders: {
       answerQuestion: 'Antwort erhalten?',
       noAnswer: 'Zeit zum Nachfassen',
@@ -186,9 +190,9 @@ export const cases: Catalogue['cases'] = {
     header: 'Nachfassen',
     titles: {
       waiting: 'Die Antwortfrist läuft noch',
-      noAnswer: 'Noch keine Antwort. Wie weiter?',
-      partial: 'Nicht der volle Betrag. Wie weiter?',
-      refused: 'Abgelehnt. Wie weiter?',
+      noAnswer: 'Noch keine Antwort.\nWie weiter?',
+      partial: 'Nicht der volle Betrag.\nWie weiter?',
+      refused: 'Abgelehnt.\nWie weiter?',
       other: 'Wie weiter?',
     },
     deadline: 'Schlichtung bis {{date}} beantragen.',

@@ -2,7 +2,7 @@ export const caseAnswer = {
   header: 'Answer',
   title: 'What did your landlord say?',
   kinds: {
-    accepted: { label: 'Accepted', description: 'The full amount, from the date you asked for' },
+    accepted: { label: 'Accepted', description: 'The amount and date you asked for' },
     partial: {
       label: 'Partly accepted',
       description: 'A smaller reduction, a later start or a new reservation',
@@ -88,8 +88,8 @@ export const caseAnswer = {
     saving: '{{amount}} less',
     monthlyGap: 'You give up per month',
     yearlyGap: 'You give up per year',
-    delay_one: 'Lost by starting {{count}} month later',
-    delay_other: 'Lost by starting {{count}} months later',
+    delay_one: 'Lost in {{count}} month of delay',
+    delay_other: 'Lost in {{count}} months of delay',
     impliedCostRate:
       'The offer works out as a cost increase of {{offerRate}} a year. Your claim allows {{claimRate}}.',
     claimMet: 'Amount and date meet your claim. Check only that the letter adds no reservation.',

@@ -20,7 +20,7 @@ export const cases = {
     hearing: 'Hearing',
   },
   home: {
-    emptyTitle: 'Are you paying too much rent?',
+    emptyTitle: 'Are you paying\ntoo much rent?',
     emptyText:
       'When the reference rate falls, you can ask for a lower rent. Find out in two minutes.',
     freeCheck: 'Free check',
@@ -36,7 +36,6 @@ export const cases = {
     rate: 'Reference rate {{rate}}',
     ratePublished: 'Published {{date}}',
     selfSent: 'I already sent a request myself',
-    selfSentText: 'Track its deadlines for free',
     reminders: {
       answerQuestion: 'Answer arrived?',
       noAnswer: 'Time to follow up',
@@ -72,7 +71,6 @@ export const cases = {
       on: 'On {{date}}',
       sendBy: 'Send by {{date}}',
       safeDateWas: 'Safe date was {{date}}',
-      expectedHandover: 'With the post about {{date}}',
       from: 'From {{date}}',
       savedPerMonth: '{{amount}} less a month',
     },
@@ -106,16 +104,22 @@ export const cases = {
       'Your earlier request may still count. Its last day for conciliation is {{date}}.',
     openEarlierCase: 'Open the earlier case',
     answerOf: 'Answer of {{date}}',
+    reasonGiven: 'Reason: {{reason}}',
     extension: 'Your landlord asked for more time on {{date}}. This changes no deadline.',
     removeExtension: 'Remove this note',
     offerSummary: '{{rent}} from {{date}}',
     offer: 'Offer',
     acceptedOffer: 'Offer that you accepted',
-    standingOrder: 'Change your standing order',
-    standingOrderBefore:
-      'Rent is usually paid in advance. Pay the new net rent, plus utilities, from the payment due for {{date}}.',
-    standingOrderAfter:
-      'The new net rent has applied since {{date}}. If you have paid more, ask for the difference back.',
+    standingOrder: {
+      before: {
+        title: 'Change your standing order',
+        text: 'Rent is usually paid in advance. Pay the new net rent, plus utilities, from the payment due for {{date}}.',
+      },
+      after: {
+        title: 'Check your standing order',
+        text: 'The new net rent has applied since {{date}}. If you have paid more, ask for the difference back.',
+      },
+    },
     savedPerYear: 'You save per year',
     viewPdf: 'View PDF · {{date}}',
     viewUnsentPdf: 'View PDF · not sent',
@@ -184,9 +188,9 @@ export const cases = {
     header: 'Follow-up',
     titles: {
       waiting: 'Your landlord still has time',
-      noAnswer: 'No answer yet. What next?',
-      partial: 'Not the full amount. What next?',
-      refused: 'Refused. What next?',
+      noAnswer: 'No answer yet.\nWhat next?',
+      partial: 'Not the full amount.\nWhat next?',
+      refused: 'Refused.\nWhat next?',
       other: 'What next?',
     },
     deadline: 'Apply for conciliation by {{date}}.',

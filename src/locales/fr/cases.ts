@@ -23,7 +23,6 @@ export const cases: Catalogue['cases'] = {
       on: 'Le {{date}}',
       sendBy: 'À envoyer d’ici au {{date}}',
       safeDateWas: 'Date sûre\u00a0: {{date}}',
-      expectedHandover: 'À la Poste vers le {{date}}',
       from: 'Dès le {{date}}',
       savedPerMonth: '{{amount}} de moins par mois',
     },
@@ -58,16 +57,22 @@ export const cases: Catalogue['cases'] = {
       'Votre demande précédente peut encore compter. Son dernier jour pour la conciliation est le {{date}}.',
     openEarlierCase: 'Ouvrir le dossier précédent',
     answerOf: 'Réponse du {{date}}',
+    reasonGiven: 'Motif\u00a0: {{reason}}',
     extension: 'Votre bailleur a demandé plus de temps le {{date}}. Cela ne change aucun délai.',
     removeExtension: 'Supprimer cette note',
     offerSummary: '{{rent}} dès le {{date}}',
     offer: 'Offre',
     acceptedOffer: 'Offre que vous avez acceptée',
-    standingOrder: 'Adaptez votre ordre permanent',
-    standingOrderBefore:
-      'Le loyer se paie en général d’avance. Versez le nouveau loyer net, plus les charges, dès le paiement dû pour le {{date}}.',
-    standingOrderAfter:
-      'Le nouveau loyer net s’applique depuis le {{date}}. Si vous avez payé plus, réclamez la différence.',
+    standingOrder: {
+      before: {
+        title: 'Adaptez votre ordre permanent',
+        text: 'Le loyer se paie en général d’avance. Versez le nouveau loyer net, plus les charges, dès le paiement dû pour le {{date}}.',
+      },
+      after: {
+        title: 'Vérifiez votre ordre permanent',
+        text: 'Le nouveau loyer net s’applique depuis le {{date}}. Si vous avez payé plus, réclamez la différence.',
+      },
+    },
     savedPerYear: 'Économie par an',
     viewPdf: 'Voir le PDF · {{date}}',
     viewUnsentPdf: 'Voir le PDF · pas d’envoi',
@@ -113,7 +118,7 @@ export const cases: Catalogue['cases'] = {
     hearing: 'Audience',
   },
   home: {
-    emptyTitle: 'Payez-vous trop de loyer\u00a0?',
+    emptyTitle: 'Payez-vous\ntrop de loyer\u00a0?',
     emptyText:
       'Quand le taux de référence baisse, vous pouvez demander un loyer plus bas. Vérifiez en deux minutes.',
     freeCheck: 'Vérification gratuite',
@@ -129,7 +134,6 @@ export const cases: Catalogue['cases'] = {
     rate: 'Taux de référence {{rate}}',
     ratePublished: 'Publié le {{date}}',
     selfSent: 'J’ai déjà envoyé une demande moi-même',
-    selfSentText: 'Suivez ses délais gratuitement',
     reminders: {
       answerQuestion: 'Réponse reçue\u00a0?',
       noAnswer: 'Pensez à relancer',
@@ -186,9 +190,9 @@ export const cases: Catalogue['cases'] = {
     header: 'Relance',
     titles: {
       waiting: 'Votre bailleur a encore du temps',
-      noAnswer: 'Pas de réponse. Et maintenant\u00a0?',
-      partial: 'Une partie seulement. Et maintenant\u00a0?',
-      refused: 'Refusée. Et maintenant\u00a0?',
+      noAnswer: 'Pas de réponse.\nEt maintenant\u00a0?',
+      partial: 'Une partie seulement.\nEt maintenant\u00a0?',
+      refused: 'Refusée.\nEt maintenant\u00a0?',
       other: 'Et maintenant\u00a0?',
     },
     deadline: 'Demandez la conciliation d’ici au {{date}}.',

@@ -23,7 +23,6 @@ export const cases: Catalogue['cases'] = {
       on: 'Data: {{date}}',
       sendBy: 'Da inviare entro: {{date}}',
       safeDateWas: 'Data sicura: {{date}}',
-      expectedHandover: 'Invio previsto: {{date}}',
       from: 'Inizio: {{date}}',
       savedPerMonth: '{{amount}} in meno al mese',
     },
@@ -58,16 +57,22 @@ export const cases: Catalogue['cases'] = {
       'La richiesta precedente può ancora valere. Il suo ultimo giorno per la conciliazione: {{date}}.',
     openEarlierCase: 'Apri la pratica precedente',
     answerOf: 'Risposta, {{date}}',
+    reasonGiven: 'Motivo: {{reason}}',
     extension: 'Il locatore ha chiesto più tempo ({{date}}). Nessun termine cambia.',
     removeExtension: 'Rimuovi questa nota',
     offerSummary: '{{rent}}, inizio: {{date}}',
     offer: 'Offerta',
     acceptedOffer: 'Offerta da Lei accettata',
-    standingOrder: 'Adegui l’ordine permanente',
-    standingOrderBefore:
-      'Di regola la pigione si paga in anticipo. Versi la nuova pigione netta, più le spese accessorie, dal pagamento dovuto per questa data: {{date}}.',
-    standingOrderAfter:
-      'La nuova pigione netta è in vigore (inizio: {{date}}). Se ha pagato di più, chieda la restituzione della differenza.',
+    standingOrder: {
+      before: {
+        title: 'Adegui l’ordine permanente',
+        text: 'Di regola la pigione si paga in anticipo. Versi la nuova pigione netta, più le spese accessorie, dal pagamento dovuto per questa data: {{date}}.',
+      },
+      after: {
+        title: 'Controlli l’ordine permanente',
+        text: 'La nuova pigione netta è in vigore (inizio: {{date}}). Se ha pagato di più, chieda la restituzione della differenza.',
+      },
+    },
     savedPerYear: 'Risparmio all’anno',
     viewPdf: 'Vedi PDF · {{date}}',
     viewUnsentPdf: 'Vedi PDF · nessun invio',
@@ -129,7 +134,6 @@ export const cases: Catalogue['cases'] = {
     rate: 'Tasso di riferimento {{rate}}',
     ratePublished: 'Pubblicazione: {{date}}',
     selfSent: 'Ho già inviato io una richiesta',
-    selfSentText: 'Ne segua i termini gratis',
     reminders: {
       answerQuestion: 'Risposta arrivata?',
       noAnswer: 'È ora di sollecitare',
@@ -186,9 +190,9 @@ export const cases: Catalogue['cases'] = {
     header: 'Altre lettere',
     titles: {
       waiting: 'Il locatore ha ancora tempo',
-      noAnswer: 'Nessuna risposta. E adesso?',
-      partial: 'Solo una parte. E adesso?',
-      refused: 'Respinta. E adesso?',
+      noAnswer: 'Nessuna risposta.\nE adesso?',
+      partial: 'Solo una parte.\nE adesso?',
+      refused: 'Respinta.\nE adesso?',
       other: 'E adesso?',
     },
     deadline: 'Ultimo giorno per la conciliazione: {{date}}.',

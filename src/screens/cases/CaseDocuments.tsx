@@ -18,6 +18,11 @@ import { hasFollowUpDetails } from '../../utils/progress/followUps';
 
 import { AddToCalendarRow } from '../notifications/AddToCalendarRow';
 
+function hasConciliationRecord(rentCase: RentCase): boolean {
+  const { conciliation } = rentCase;
+  return Boolean(getFilingDate(rentCase) ?? conciliation?.hearingDate ?? conciliation?.outcome);
+}
+
 /** The letters of a case, and the rows that lead to its other details. */
 export function CaseDocuments({ rentCase }: { rentCase: RentCase }) {
   const { t } = useTranslation();
@@ -55,7 +60,7 @@ export function CaseDocuments({ rentCase }: { rentCase: RentCase }) {
         onPress={() => resumeCase(caseId)}
       />
     ),
-    getFilingDate(rentCase) && (
+    hasConciliationRecord(rentCase) && (
       <ListRow
         key="conciliation"
         icon={Scale}

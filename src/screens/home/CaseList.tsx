@@ -25,7 +25,7 @@ import { RateAlertRow } from '../notifications/RateAlertRow';
 import { StaleRateNotice } from '../officialData/StaleRateNotice';
 import { CaseListItem } from './CaseListItem';
 import { HomeHeader } from './HomeHeader';
-import { SelfSentRow } from './SelfSentRow';
+import { SelfSentLink } from './SelfSentLink';
 import { UnreadableCasesNotice } from './UnreadableCasesNotice';
 
 /** The cards that fit on a phone's screen. The list renders the others after the first frame. */
@@ -70,9 +70,7 @@ function ListFooter() {
         />
         <RateAlertRow />
       </RowCard>
-      <RowCard>
-        <SelfSentRow />
-      </RowCard>
+      <SelfSentLink />
     </View>
   );
 }

@@ -19,7 +19,7 @@ import { MIN_REQUEST_PRICE_CENTS } from '../../utils/prices';
 import { FileAgainCards } from '../notifications/FileAgainCards';
 import { RateAlertRow } from '../notifications/RateAlertRow';
 import { HomeHeader } from './HomeHeader';
-import { SelfSentRow } from './SelfSentRow';
+import { SelfSentLink } from './SelfSentLink';
 import { UnreadableCasesNotice } from './UnreadableCasesNotice';
 
 export function EmptyHome() {
@@ -60,8 +60,8 @@ export function EmptyHome() {
           subtitle={t('cases.home.weSendText', { price: formatChf(MIN_REQUEST_PRICE_CENTS) })}
         />
       </RowCard>
+      <SelfSentLink />
       <RowCard>
-        <SelfSentRow />
         <RateAlertRow />
       </RowCard>
     </Screen>

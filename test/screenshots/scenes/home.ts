@@ -31,6 +31,7 @@ defineScenes([
     date: '2027-02-19',
     cases: [acceptedCase, createDeliveredCase()],
     settings: { isRateAlertEnabled: true },
+    server: { updateInstallation: {} },
     notificationPermission: 'granted',
   },
   {

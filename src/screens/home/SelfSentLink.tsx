@@ -1,17 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
-import MailCheck from 'lucide-react-native/icons/mail-check';
 import { useTranslation } from 'react-i18next';
-import { ListRow } from '../../components/ui/ListRow';
+import { Button } from '../../components/ui/Button';
 import type { RootNavigation } from '../../navigation/Stack';
 
-export function SelfSentRow() {
+export function SelfSentLink() {
   const { t } = useTranslation();
   const navigation = useNavigation<RootNavigation>();
   return (
-    <ListRow
-      icon={MailCheck}
-      title={t('cases.home.selfSent')}
-      subtitle={t('cases.home.selfSentText')}
+    <Button
+      variant="plain"
+      label={t('cases.home.selfSent')}
       onPress={() => navigation.navigate('SelfSentRequest')}
     />
   );
