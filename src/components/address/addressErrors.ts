@@ -5,6 +5,7 @@ import { addressLimits } from '../../utils/address/addressSchema';
 /** A form's errors for one address. Each `message` is an `AddressError`. */
 export type AddressErrors = Partial<Record<AddressField, { message?: string }>>;
 
+const POSTCODE_LENGTH = 4;
 const fieldsInOrder = ['name', 'street', 'houseNo', 'postcode', 'city', 'careOf', 'poBox'] as const;
 
 export function translateAddressError(
@@ -13,7 +14,7 @@ export function translateAddressError(
   field: AddressField,
 ): string | undefined {
   const code = errors?.[field]?.message as AddressError | undefined;
-  const maxLength = field === 'postcode' ? undefined : addressLimits[field];
+  const maxLength = field === 'postcode' ? POSTCODE_LENGTH : addressLimits[field];
   return code && t(`wizard.address.errors.${code}`, { maxLength });
 }
 

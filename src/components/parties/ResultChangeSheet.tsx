@@ -51,7 +51,8 @@ export function ResultChangeSheet({
       <AppText color="textSecondary">{t('wizard.local.changed.text')}</AppText>
       <RowCard>
         {listValues(change.next).map(({ label, value }, index) => {
-          const isChanged = value !== previousValues[index];
+          const previousValue = previousValues[index] ?? value;
+          const isChanged = value !== previousValue;
           return (
             <View key={label} accessible style={styles.row}>
               <AppText variant="caption" color="textSecondary">
@@ -65,7 +66,7 @@ export function ResultChangeSheet({
               </AppText>
               {isChanged && (
                 <AppText variant="secondary" color="textSecondary">
-                  {t('wizard.local.changed.previous', { value: previousValues[index] })}
+                  {t('wizard.local.changed.previous', { value: previousValue })}
                 </AppText>
               )}
             </View>

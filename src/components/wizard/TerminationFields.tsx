@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useFormat } from '../../locales/useFormat';
 import { allMonths } from '../../utils/claim/effectiveDate';
 import { formatMonthName } from '../../utils/format/formatDates';
@@ -42,6 +42,7 @@ interface TerminationMonthsFieldProps {
 export function TerminationMonthsField({ value, error, onChange }: TerminationMonthsFieldProps) {
   const { t } = useTranslation();
   const { language } = useFormat();
+  const isTextLarge = useWindowDimensions().fontScale > 1.3;
   const label = t('wizard.dates.months');
   const toggleMonth = (toggledMonth: number) =>
     onChange(allMonths.filter((month) => value.includes(month) !== (month === toggledMonth)));
@@ -56,7 +57,7 @@ export function TerminationMonthsField({ value, error, onChange }: TerminationMo
             accessibilityLabel={formatMonthName(month, language)}
             isSelected={value.includes(month)}
             onPress={() => toggleMonth(month)}
-            style={styles.month}
+            style={[styles.month, isTextLarge && styles.wideMonth]}
           />
         ))}
       </ChipRow>
@@ -64,4 +65,7 @@ export function TerminationMonthsField({ value, error, onChange }: TerminationMo
   );
 }
 
-const styles = StyleSheet.create({ month: { flexGrow: 1, minWidth: '21%', paddingHorizontal: 4 } });
+const styles = StyleSheet.create({
+  month: { flexGrow: 1, flexBasis: '21%', paddingHorizontal: 4 },
+  wideMonth: { flexBasis: '30%' },
+});

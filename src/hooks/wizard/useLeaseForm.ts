@@ -27,7 +27,7 @@ export function useLeaseForm(rentCase: RentCase, ensureStored: () => Promise<boo
   const basis = useClaimBasis(rentCase);
   const { lease } = rentCase;
   const resolver = useMemo(
-    () => valibotResolver(createLeaseFormSchema(lease, basis), { abortPipeEarly: false }),
+    () => valibotResolver(createLeaseFormSchema(lease, basis)),
     [lease, basis],
   );
   const { form, saveSubmission } = useDraftForm({

@@ -30,9 +30,10 @@ export function usePartiesForm(rentCase: RentCase, lease: Lease, onSaved: () => 
   const context = { lease, storedParties: rentCase.parties, today: basis.today };
   const [pendingChange, setPendingChange] = useState<PendingChange | null>(null);
   const resolver: Resolver<PartiesStepValues, unknown, PartiesSubmission> = (values, ...rest) =>
-    valibotResolver(createPartiesStepSchema(findStepQuestions(values, context), lease), {
-      abortPipeEarly: false,
-    })(values, ...rest);
+    valibotResolver(createPartiesStepSchema(findStepQuestions(values, context), lease))(
+      values,
+      ...rest,
+    );
   const { form, saveSubmission } = useDraftForm({
     rentCase,
     formName: formNames.parties,

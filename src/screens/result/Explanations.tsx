@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/ui/AppText';
 import { RowCard } from '../../components/ui/Card';
 import { ValueRow } from '../../components/ui/ValueRow';
@@ -32,13 +32,17 @@ export function RateExplanation({ figures }: { figures: ClaimFigures }) {
   const { t } = useTranslation();
   const { formatDate, language } = useFormat();
   const { baseRateBasisPoints: baseRate, currentRateBasisPoints: currentRate } = figures;
-  const [low, middle, high] = rateBands.value.map((band) => band.percentPerStep);
+  const [low, middle, high] = rateBands.value;
   const sumPercent = sumRateStepPercent(currentRate, baseRate);
   const date = formatDate(figures.currentRateValidSince, 'medium');
   return (
     <>
       <AppText color="textSecondary">
-        {t('wizard.explain.rate.text', { low, middle, high })}
+        {t('wizard.explain.rate.text', {
+          low: low.percentPerStep,
+          middle: middle.percentPerStep,
+          high: high.percentPerStep,
+        })}
       </AppText>
       <RowCard>
         <ValueRow label={t('wizard.explain.rate.baseRate')} value={formatRate(baseRate)} />
@@ -142,7 +146,7 @@ export function DefencesExplanation() {
       <AppText color="textSecondary">{t('wizard.defences.introduction')}</AppText>
       <RowCard>
         {defences.map((defence) => (
-          <View key={defence} style={{ paddingTop: 12 }}>
+          <View key={defence} style={styles.defence}>
             <AppText weight="semibold">{t(`wizard.defences.${defence}.title`)}</AppText>
             <AppText variant="secondary" color="textSecondary">
               {t(`wizard.defences.${defence}.text`)}
@@ -154,3 +158,5 @@ export function DefencesExplanation() {
     </>
   );
 }
+
+const styles = StyleSheet.create({ defence: { paddingTop: 12 } });

@@ -1,3 +1,4 @@
+import type { TFunction } from 'i18next';
 import FileText from 'lucide-react-native/icons/file-text';
 import Equal from 'lucide-react-native/icons/equal';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
@@ -39,20 +40,23 @@ interface NoClaimViewProps extends LeaseProps {
   onOpen: (topic: ResultTopic) => void;
 }
 
-/** Returns the pictogram, the catalogue entry and the values for its placeholders. */
-function describeReason(result: NoClaimResult, { baseRateBasisPoints }: Lease) {
-  if (result.reason === 'leaseType') return { icon: FileText, key: result.leaseType, values: {} };
-  if (result.reason !== 'rateNotLower') {
-    const values = { amount: formatChf(result.savingWithoutCostsCents) };
-    return { icon: Scale, key: result.reason, values };
+function describeReason(t: TFunction, result: NoClaimResult, { baseRateBasisPoints }: Lease) {
+  if (result.reason === 'leaseType') {
+    const key = `wizard.noClaim.${result.leaseType}` as const;
+    return { icon: FileText, title: t(`${key}.title`), text: t(`${key}.text`) };
   }
-  const values = {
+  if (result.reason !== 'rateNotLower') {
+    const key = `wizard.noClaim.${result.reason}` as const;
+    const amount = formatChf(result.savingWithoutCostsCents);
+    return { icon: Scale, title: t(`${key}.title`), text: t(`${key}.text`, { amount }) };
+  }
+  const isHigher = result.currentRateBasisPoints > baseRateBasisPoints;
+  const key = isHigher ? 'wizard.noClaim.rateHigher' : 'wizard.noClaim.rateUnchanged';
+  const text = t(`${key}.text`, {
     baseRate: formatRate(baseRateBasisPoints),
     currentRate: formatRate(result.currentRateBasisPoints),
-  };
-  return result.currentRateBasisPoints > baseRateBasisPoints
-    ? ({ icon: TrendingUp, key: 'rateHigher', values } as const)
-    : ({ icon: Equal, key: 'rateUnchanged', values } as const);
+  });
+  return { icon: isHigher ? TrendingUp : Equal, title: t(`${key}.title`), text };
 }
 
 export function NoClaimView({
@@ -65,7 +69,6 @@ export function NoClaimView({
 }: NoClaimViewProps) {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
-  const { icon, key, values } = describeReason(result, lease);
   const headerProps = getWizardHeaderProps(rentCase, 'Result');
   const date = formatDate(basis.officialData.rateCheckedDate, 'medium');
   const primaryButton =
@@ -84,11 +87,7 @@ export function NoClaimView({
       footnote={t('wizard.result.footnote', { date })}
     >
       {!rentCase.selfSentRequest && <StaleRateNotice />}
-      <StatusView
-        icon={icon}
-        title={t(`wizard.noClaim.${key}.title`)}
-        text={t(`wizard.noClaim.${key}.text`, values)}
-      />
+      <StatusView {...describeReason(t, result, lease)} />
       {result.reason === 'leaseType' && (
         <Notice
           tone="accent"

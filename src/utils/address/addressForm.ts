@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { normalizeText } from '../input/normalizeText';
 import { parsePostcode } from '../input/parsePostcode';
+import { reportAllIssues } from '../input/reportAllIssues';
 import { doesAddressFitWindow } from '../letters/addressWindow';
 import { addressLimits, type Address, type NamedAddress } from './addressSchema';
 import { filterByTown, findLocalities } from './localities';
@@ -68,7 +69,7 @@ function createTextSchema(field: keyof typeof addressLimits) {
 
 function createFormSchema(requirements: { hasName: boolean; isPoBoxAllowed: boolean }) {
   const hasWord = (text: string) => /\p{L}/u.test(text);
-  return v.pipe(
+  const schema = v.pipe(
     v.custom<AddressFormValues>(() => true),
     v.transform((values) => ({ ...values, ...normalizeAddress(values) })),
     v.object({
@@ -105,6 +106,7 @@ function createFormSchema(requirements: { hasName: boolean; isPoBoxAllowed: bool
     ),
     v.transform(({ isTownConfirmed, ...address }): NamedAddress => address),
   );
+  return reportAllIssues(schema);
 }
 
 function omitName({ name, ...address }: NamedAddress): Address {

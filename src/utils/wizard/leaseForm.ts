@@ -10,6 +10,7 @@ import {
 import { addMonthsToDate, type IsoDate, type YearMonth } from '../dates/isoDate';
 import { formatAmount } from '../format/formatNumbers';
 import { parseChfAmount, type AmountError } from '../input/parseChfAmount';
+import { reportAllIssues } from '../input/reportAllIssues';
 import { getNewestCpiMonth } from '../officialData/cpiSeries';
 import type { OfficialData } from '../officialData/officialDataSchema';
 import { findRateOnDate, getLatestRate } from '../officialData/rateHistory';
@@ -91,9 +92,9 @@ export function applyPrefill(values: LeaseFormValues, { rateHistory, cpiSeries }
 export function createLeaseFormSchema(storedLease: Lease | null, basis: ClaimBasis) {
   const { officialData, today } = basis;
   const dateSchema = v.pipe(v.string('dateMissing'), v.minValue(MIN_LEASE_DATE, 'dateTooEarly'));
-  return v.pipe(
+  const schema = v.pipe(
     v.custom<LeaseFormValues>(() => true),
-    v.transform((values) => ({ ...values, ...applyPrefill(values, officialData) })),
+    v.transform((values): object => ({ ...values, ...applyPrefill(values, officialData) })),
     v.object({
       netRent: netRentSchema,
       lastAdjustmentDate: v.pipe(
@@ -137,4 +138,5 @@ export function createLeaseFormSchema(storedLease: Lease | null, basis: ClaimBas
       checkedRateBasisPoints: getLatestRate(officialData.rateHistory).rateBasisPoints,
     })),
   );
+  return reportAllIssues(schema);
 }

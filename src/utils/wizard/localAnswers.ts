@@ -2,6 +2,7 @@ import * as v from 'valibot';
 import type { Lease } from '../case/leaseSchema';
 import { allMonths } from '../claim/effectiveDate';
 import type { LocalQuestions } from '../claim/localPractice';
+import { reportAllIssues } from '../input/reportAllIssues';
 
 export type TerminationTerms = Pick<Lease, 'noticeMonthCount' | 'terminationMonths'>;
 
@@ -68,7 +69,7 @@ export function createLocalAnswersSchema({
 }: LocalQuestions) {
   const hasMonths = (answers: LocalAnswers) =>
     customaryMonths === null || selectMonths(answers, customaryMonths).length > 0;
-  return v.pipe(
+  const schema = v.pipe(
     v.custom<LocalAnswers>(() => true),
     v.forward(
       v.check(hasMonths, ({ input }) =>
@@ -84,4 +85,5 @@ export function createLocalAnswersSchema({
       ['costsAnswer'],
     ),
   );
+  return reportAllIssues(schema);
 }
