@@ -4,20 +4,19 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { createStylesHook } from '../../theme/createStylesHook';
 import { radii, spacing } from '../../theme/metrics';
+import { useIsTextLarge } from '../../theme/useIsTextLarge';
 import { formatRate } from '../../utils/format/formatNumbers';
 import type { RefilingOffer } from '../../utils/rateAlert/findRefilingOffers';
 import { AppText } from '../ui/AppText';
-import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
 import { RefilingOfferRow } from './RefilingOfferRow';
 
 interface RefilingCardProps {
   rateBasisPoints: number;
-  /** Without an offer, the card leads to a new check. */
+  /** Empty for a subscriber who has saved no lease. */
   offers: RefilingOffer[];
   onOpenOffer: (offer: RefilingOffer) => void;
-  onStartCheck: () => void;
   onDismiss: () => void;
 }
 
@@ -25,21 +24,22 @@ export function RefilingCard({
   rateBasisPoints,
   offers,
   onOpenOffer,
-  onStartCheck,
   onDismiss,
 }: RefilingCardProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
   return (
     <View style={styles.card}>
       <View style={styles.header}>
-        <Icon icon={TrendingDown} color="success" />
+        {!isTextLarge && <Icon icon={TrendingDown} color="success" />}
         <View style={styles.texts}>
           <AppText role="heading" weight="bold" color="success">
             {t('notifications.fileAgain.title')}
           </AppText>
           <AppText variant="secondary" color="success">
             {t('notifications.fileAgain.text', { rate: formatRate(rateBasisPoints) })}
+            {offers.length === 0 && ` ${t('notifications.fileAgain.checkHint')}`}
           </AppText>
         </View>
         <View style={styles.dismissButton}>
@@ -58,9 +58,6 @@ export function RefilingCard({
           onPress={() => onOpenOffer(offer)}
         />
       ))}
-      {offers.length === 0 && (
-        <Button label={t('notifications.fileAgain.check')} onPress={onStartCheck} />
-      )}
     </View>
   );
 }

@@ -18,7 +18,7 @@ export function useRefilingNotice() {
   const officialData = useOfficialData();
   const today = useToday();
   const { settings, updateSettings } = useSettings();
-  const { startCheck, startSuccessorCase } = useOpenWizard();
+  const { startSuccessorCase } = useOpenWizard();
   const offers = useMemo(
     () => findRefilingOffers(cases, officialData, today),
     [cases, officialData, today],
@@ -35,7 +35,6 @@ export function useRefilingNotice() {
   return {
     rateBasisPoints,
     offers,
-    onStartCheck: startCheck,
     onOpenOffer({ rentCase, hasSentRequest }: RefilingOffer) {
       if (hasSentRequest) void startSuccessorCase(rentCase.id);
       else navigationRef.navigate('Lease', { caseId: rentCase.id });

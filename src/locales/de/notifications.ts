@@ -19,8 +19,8 @@ export const notifications: Catalogue['notifications'] = {
     title: 'Zinsalarm',
     off: 'Kostenlose Mitteilung, wenn der Zinssatz sinkt',
     active: 'Ein. Wir melden uns, wenn der Zinssatz sinkt',
-    blocked: 'Braucht Mitteilungen. Diese sind aus',
-    pending: 'Noch nicht aktiv. Senkli versucht es erneut, sobald Sie online sind',
+    blocked: 'Startet, sobald Sie Mitteilungen erlauben',
+    pending: 'Noch nicht aktiv: keine Verbindung',
   },
   fileAgain: {
     title: 'Sie können erneut eine Senkung verlangen',
@@ -28,12 +28,12 @@ export const notifications: Catalogue['notifications'] = {
     saving: '{{amount}} weniger pro Monat',
     includesOpenRequest: 'samt Ihrem offenen Begehren',
     lease: 'Nettomiete {{amount}}',
-    check: 'Anspruch prüfen',
+    checkHint: 'Die kostenlose Prüfung zeigt, ob Sie Anspruch haben.',
     dismiss: 'Diesen Hinweis ausblenden',
   },
   calendar: {
     title: 'Zum Kalender hinzufügen',
-    subtitle: 'Ihre Fristen, mit Hinweis am Vortag',
+    subtitle: 'Mit Hinweis am Vortag',
     fileName: 'Senkli-Fristen',
     responseDeadline: {
       title: 'Antwort der Vermieterschaft fällig',

@@ -15,10 +15,10 @@ export const notifications = {
   },
   rateAlert: {
     title: 'Rate alert',
-    off: 'Free notification when the rate falls',
+    off: 'Free. We notify you when the rate falls',
     active: 'On. We will tell you when the rate falls',
-    blocked: 'Needs notifications, which are off',
-    pending: 'Not active yet. Senkli retries once it is online',
+    blocked: 'Starts once you allow notifications',
+    pending: 'Not active yet: no connection',
   },
   fileAgain: {
     title: 'You may file again',
@@ -26,12 +26,12 @@ export const notifications = {
     saving: '{{amount}} less a month',
     includesOpenRequest: 'including your open request',
     lease: 'Net rent {{amount}}',
-    check: 'Check your claim',
+    checkHint: 'The free check shows whether your lease qualifies.',
     dismiss: 'Hide this message',
   },
   calendar: {
     title: 'Add to calendar',
-    subtitle: 'Your deadlines, with an alert the day before',
+    subtitle: 'With an alert the day before',
     fileName: 'Senkli-deadlines',
     responseDeadline: {
       title: 'Landlord’s answer due',

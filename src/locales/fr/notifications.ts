@@ -19,8 +19,8 @@ export const notifications: Catalogue['notifications'] = {
     title: 'Alerte de taux',
     off: 'Notification gratuite quand le taux baisse',
     active: 'Activée. Nous vous préviendrons quand le taux baissera',
-    blocked: 'Nécessite les notifications, qui sont désactivées',
-    pending: 'Pas encore active. Senkli réessaiera dès que vous serez en ligne',
+    blocked: 'Démarre dès que vous autorisez les notifications',
+    pending: 'Pas encore active, faute de connexion',
   },
   fileAgain: {
     title: 'Vous pouvez refaire une demande',
@@ -28,12 +28,12 @@ export const notifications: Catalogue['notifications'] = {
     saving: '{{amount}} de moins par mois',
     includesOpenRequest: 'demande en cours comprise',
     lease: 'Loyer net {{amount}}',
-    check: 'Vérifier mon droit',
+    checkHint: 'La vérification gratuite indique si vous y avez droit.',
     dismiss: 'Masquer ce message',
   },
   calendar: {
     title: 'Ajouter au calendrier',
-    subtitle: 'Vos délais, avec une alerte la veille',
+    subtitle: 'Avec une alerte la veille',
     fileName: 'Senkli-delais',
     responseDeadline: {
       title: 'Réponse du bailleur attendue',

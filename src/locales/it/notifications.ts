@@ -19,8 +19,8 @@ export const notifications: Catalogue['notifications'] = {
     title: 'Avviso sul tasso',
     off: 'Notifica gratuita quando il tasso scende',
     active: 'Attivo. La avviseremo quando il tasso scende',
-    blocked: 'Richiede le notifiche, che sono disattivate',
-    pending: 'Non ancora attivo. Senkli riprova appena è online',
+    blocked: 'Parte appena consente le notifiche',
+    pending: 'Non ancora attivo: nessuna connessione',
   },
   fileAgain: {
     title: 'Può fare una nuova richiesta',
@@ -28,12 +28,12 @@ export const notifications: Catalogue['notifications'] = {
     saving: '{{amount}} in meno al mese',
     includesOpenRequest: 'inclusa la richiesta in corso',
     lease: 'Pigione netta {{amount}}',
-    check: 'Verifica il diritto',
+    checkHint: 'La verifica gratuita mostra se ne ha diritto.',
     dismiss: 'Nascondi questo messaggio',
   },
   calendar: {
     title: 'Aggiungi al calendario',
-    subtitle: 'I Suoi termini, con un avviso il giorno prima',
+    subtitle: 'Con un avviso il giorno prima',
     fileName: 'Senkli-termini',
     responseDeadline: {
       title: 'Termine di risposta del locatore',

@@ -1,8 +1,8 @@
 import BellOff from 'lucide-react-native/icons/bell-off';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { LinkButton } from '../../components/ui/LinkButton';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/ui/Button';
 import { SwitchRow } from '../../components/ui/SwitchRow';
 import { useNotificationPermission } from '../../hooks/notifications/useNotificationPermission';
 import { useRateAlert } from '../../hooks/notifications/useRateAlert';
@@ -21,12 +21,15 @@ export function RateAlertRow() {
         onChange={(isEnabled) => void setRateAlertEnabled(isEnabled)}
       />
       {status === 'blocked' && (
-        <LinkButton
+        <Button
           variant="secondary"
           label={t(`notifications.enable.${permission === 'denied' ? 'openSettings' : 'allow'}`)}
           onPress={enableNotifications}
+          style={styles.button}
         />
       )}
     </View>
   );
 }
+
+const styles = StyleSheet.create({ button: { marginBottom: 12 } });
