@@ -53,8 +53,8 @@ export function PdfThumbnail({ uri, isError, onPress, onRetry }: PdfThumbnailPro
 
 const useStyles = createStylesHook((colors) => ({
   frame: {
-    height: 186,
-    paddingTop: 16,
+    height: 148,
+    paddingTop: 14,
     alignItems: 'center',
     borderRadius: radii.card,
     backgroundColor: colors.accentTint,

@@ -35,7 +35,7 @@ export function SummaryRow({ label, value, onChange }: SummaryRowProps) {
 
 const styles = StyleSheet.create({
   row: {
-    paddingVertical: 6,
+    paddingVertical: 4,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',

@@ -22,6 +22,7 @@ import type { RentCase } from '../../utils/case/caseSchema';
 import { formatChf } from '../../utils/format/formatNumbers';
 import { findOrderedVersion } from '../../utils/orders/letterVersions';
 import { calculateOrderPrice, type LetterKind } from '../../utils/prices';
+import { NotificationHint } from '../notifications/NotificationHint';
 import { LetterSummary } from './LetterSummary';
 import { PreviewNotes } from './PreviewNotes';
 import { ProblemActions } from './ProblemActions';
@@ -92,6 +93,7 @@ export function PayAndSend({ rentCase, kind, letterId }: PayAndSendProps) {
           text={t('send.preparing.text')}
         >
           <OrderFacts isPaymentPossible={isPaymentPossible} />
+          <NotificationHint />
         </StatusView>
       ) : (
         <>

@@ -14,6 +14,7 @@ import {
 import { officialDataFixture } from '../../fixtures/officialDataFixture';
 
 const caseId = 'case-1';
+const paymentId = 'payment-7f3a91c4';
 const signatures = { name: 'Signatures', params: { caseId } } as const;
 const preview = { name: 'Preview', params: { caseId, letterKind: 'request' } } as const;
 const payment = { name: 'Payment', params: { caseId, letterId: 'letter-request' } } as const;
@@ -64,7 +65,12 @@ function createPaymentScene(name: string, orderChanges): Scene {
 }
 
 function createStatusScene(name: string, orderChanges): Scene {
-  return { name, date: '2027-01-12', cases: [createPaidCase(orderChanges)], route: caseDetail };
+  return {
+    name,
+    date: '2027-01-12',
+    cases: [createPaidCase({ paymentId, ...orderChanges })],
+    route: caseDetail,
+  };
 }
 
 const unpaidFailure = { ...pendingOrderState, checkoutUrl: null, paymentStatus: 'failed' } as const;
