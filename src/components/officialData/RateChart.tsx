@@ -95,7 +95,7 @@ export function RateChart({ rateHistory, today, variant, baseRateBasisPoints }: 
       )}
       {baseRateBasisPoints !== undefined && (
         <View style={styles.legend}>
-          <Svg aria-hidden width={23} height={4}>
+          <Svg aria-hidden width={23} height={4} style={styles.legendLine}>
             <BaseRateLine x1={0} x2={23} y={2} />
           </Svg>
           <AppText variant="secondary" weight="medium" color="heroText">
@@ -111,4 +111,5 @@ const styles = StyleSheet.create({
   chart: { marginTop: 8, gap: 6 },
   endLabels: { flexDirection: 'row', justifyContent: 'space-between', gap: 12 },
   legend: { flexDirection: 'row', alignItems: 'center', gap: 9, marginTop: 4 },
+  legendLine: { flexShrink: 0 },
 });

@@ -23,7 +23,9 @@ export function SourceRow({ title, text, version, onPress }: SourceRowProps) {
       style={styles.row}
     >
       <View style={styles.titleRow}>
-        <AppText weight="semibold">{title}</AppText>
+        <AppText weight="semibold" style={styles.title}>
+          {title}
+        </AppText>
         <Icon icon={ExternalLink} color="accent" size={20} />
       </View>
       <AppText variant="secondary" color="textSecondary">
@@ -43,7 +45,7 @@ const styles = StyleSheet.create({
   titleRow: {
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'space-between',
     gap: 12,
   },
+  title: { flex: 1 },
 });

@@ -53,12 +53,13 @@ export const officialData: Catalogue['officialData'] = {
     },
     advice: {
       title: 'Keine Rechts\u00adberatung',
-      text: 'Senkli rechnet mit Ihren Angaben und beurteilt Ihren Fall nicht. Rat erhalten Sie kostenlos bei Ihrer Schlichtungsbehörde oder bei einem Mieterverband.',
+      text: 'Senkli rechnet mit Ihren Angaben und beurteilt Ihren Fall nicht. Rat erhalten Sie kostenlos bei Ihrer Schlichtungs\u00adbehörde oder bei einem Mieterverband.',
     },
     figures: {
       title: 'Amtliche Zahlen',
       text: 'Genau wie publiziert, nie geschätzt oder umgerechnet.',
       rateStatus: '{{rate}} · Stand: {{date}}',
+      rate: 'Referenz\u00adzinssatz',
       cpi: 'Landesindex der Konsumenten\u00adpreise',
       cpiCredit: 'Quelle: Bundesamt für Statistik (BFS), Landesindex der Konsumentenpreise',
       cpiStatus: 'Neuster Monat: {{month}}',
@@ -77,7 +78,7 @@ export const officialData: Catalogue['officialData'] = {
       },
       ZPO: {
         name: 'Zivilprozess\u00adordnung',
-        text: 'Das Schlichtungsverfahren',
+        text: 'Das Schlichtungs\u00adverfahren',
       },
     },
     practice: {
@@ -86,20 +87,20 @@ export const officialData: Catalogue['officialData'] = {
       costs: 'Kosten\u00adpauschale',
       costsCredit: 'Quelle: Zürcher Gerichte',
       lucerneCosts: 'Pauschale in Luzern',
-      lucerneCostsCredit: 'Quelle: Schlichtungsbehörde Luzern',
+      lucerneCostsCredit: 'Quelle: Schlichtungs\u00adbehörde Luzern',
       terminationDates: 'Ortsübliche Kündigungs\u00adtermine',
-      terminationDatesCredit:
-        'Aus nicht amtlichen Quellen zusammengestellt. Ihr Mietvertrag geht vor.',
+      terminationDatesCredit: 'Aus nicht amtlichen Quellen. Ihr Mietvertrag geht vor.',
     },
     directories: {
       title: 'Verzeichnisse',
       authorities: 'Schlichtungs\u00adbehörden',
       postcodes: 'Postleitzahlen und Ortschaften',
       postcodesCredit:
-        'Quelle: Bundesamt für Landestopografie swisstopo, amtliches Ortschaftenverzeichnis',
+        'Quelle: Bundesamt für Landestopografie swisstopo, amtliches Ortschaften\u00adverzeichnis',
       edition: 'Ausgabe {{year}}',
       municipalities: 'Gemeinden',
-      municipalitiesCredit: 'Quelle: Bundesamt für Statistik (BFS), amtliches Gemeindeverzeichnis',
+      municipalitiesCredit:
+        'Quelle: Bundesamt für Statistik (BFS), amtliches Gemeinde\u00adverzeichnis',
     },
   },
 };

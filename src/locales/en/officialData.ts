@@ -54,6 +54,7 @@ export const officialData = {
       title: 'Official figures',
       text: 'Used exactly as published, never estimated or converted.',
       rateStatus: '{{rate}} · as of {{date}}',
+      rate: 'Reference rate',
       cpi: 'Consumer price index',
       cpiCredit: 'Source: Federal Statistical Office (BFS), Swiss Consumer Price Index',
       cpiStatus: 'Newest month: {{month}}',

@@ -57,6 +57,7 @@ export const officialData: Catalogue['officialData'] = {
       title: 'Chiffres officiels',
       text: 'Repris tels que publiés, jamais estimés ni convertis.',
       rateStatus: '{{rate}} · état au {{date}}',
+      rate: 'Taux d’intérêt de référence',
       cpi: 'Indice des prix à la consommation',
       cpiCredit:
         'Source : Office fédéral de la statistique (OFS), indice suisse des prix à la consommation',

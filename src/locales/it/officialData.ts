@@ -57,6 +57,7 @@ export const officialData: Catalogue['officialData'] = {
       title: 'Dati ufficiali',
       text: 'Ripresi come pubblicati, mai stimati né convertiti.',
       rateStatus: '{{rate}} · stato: {{date}}',
+      rate: 'Tasso d’interesse di riferimento',
       cpi: 'Indice dei prezzi al consumo',
       cpiCredit:
         'Fonte: Ufficio federale di statistica (UST), indice nazionale dei prezzi al consumo',

@@ -30,7 +30,7 @@ export function FigureSourcesSection() {
       />
       <RowCard>
         <SourceRow
-          title={t('officialData.hero.title')}
+          title={t('officialData.sources.figures.rate')}
           text={t('officialData.sources.bwoCredit')}
           version={t('officialData.sources.figures.rateStatus', {
             rate: formatRate(getNewestRow(rateHistory).rateBasisPoints),
