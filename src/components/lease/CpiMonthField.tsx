@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../locales/useFormat';
 import { allMonths } from '../../utils/claim/effectiveDate';
@@ -15,7 +15,12 @@ interface CpiMonthFieldProps {
   onChange: (month: YearMonth) => void;
 }
 
-export function CpiMonthField({ prefillDate, today, ...fieldProps }: CpiMonthFieldProps) {
+/** Memoised, because Android's picker would render its many items on each keystroke in the form. */
+export const CpiMonthField = memo(function CpiMonthField({
+  prefillDate,
+  today,
+  ...fieldProps
+}: CpiMonthFieldProps) {
   const { t } = useTranslation();
   const { language } = useFormat();
   const { value } = fieldProps;
@@ -35,4 +40,4 @@ export function CpiMonthField({ prefillDate, today, ...fieldProps }: CpiMonthFie
       options={options}
     />
   );
-}
+});

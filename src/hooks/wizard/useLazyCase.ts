@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useCallback, useMemo, useRef } from 'react';
 import { createEmptyCase } from '../../utils/case/caseSchema';
 import { useCase } from '../app/useCases';
 import { useReportedWrite } from '../app/useReportedWrite';
@@ -9,16 +9,16 @@ export function useLazyCase(caseId: string) {
   const { caseStore, clock } = useServices();
   const reportWrite = useReportedWrite();
   const storedCase = useCase(caseId);
-  const [emptyCase] = useState(() => createEmptyCase(caseId, clock.getNow()));
+  const emptyCase = useMemo(() => createEmptyCase(caseId, clock.getNow()), [caseId, clock]);
   const pendingWrite = useRef<Promise<boolean> | null>(null);
 
-  async function ensureStored(): Promise<boolean> {
-    if (caseStore.findCase(caseId)) return true;
+  const ensureStored = useCallback(async () => {
+    if (caseStore.findCase(emptyCase.id)) return true;
     pendingWrite.current ??= reportWrite(caseStore.addCase(emptyCase)).finally(() => {
       pendingWrite.current = null;
     });
     return pendingWrite.current;
-  }
+  }, [caseStore, emptyCase, reportWrite]);
 
   return { rentCase: storedCase ?? emptyCase, ensureStored };
 }

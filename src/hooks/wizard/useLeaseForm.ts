@@ -1,5 +1,5 @@
 import { valibotResolver } from '@hookform/resolvers/valibot';
-import { useMemo } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../locales/useFormat';
 import type { RentCase } from '../../utils/case/caseSchema';
@@ -30,13 +30,22 @@ export function useLeaseForm(rentCase: RentCase, ensureStored: () => Promise<boo
     () => valibotResolver(createLeaseFormSchema(lease, basis)),
     [lease, basis],
   );
+  const [defaultValues] = useState(() => createLeaseValues(lease, basis.officialData));
   const { form, saveSubmission } = useDraftForm({
     rentCase,
     formName: formNames.lease,
-    defaultValues: createLeaseValues(lease, basis.officialData),
+    defaultValues,
     resolver,
   });
   const { values, changeValues, submitCount } = useFormValues(form);
+  const changeStoredValues = useCallback(
+    (changes: Partial<LeaseFormValues>) => {
+      // The store runs writes in order, so the case exists before its draft is written.
+      void ensureStored();
+      changeValues(changes);
+    },
+    [ensureStored, changeValues],
+  );
   const formErrors: Partial<Record<string, { message?: string }>> = form.formState.errors;
 
   function translateError(field: string) {
@@ -67,11 +76,7 @@ export function useLeaseForm(rentCase: RentCase, ensureStored: () => Promise<boo
     values: { ...values, ...applyPrefill(values, basis.officialData) },
     errors,
     submitCount,
-    changeValues(changes: Partial<LeaseFormValues>) {
-      // The store runs writes in order, so the case exists before its draft is written.
-      void ensureStored();
-      changeValues(changes);
-    },
+    changeValues: changeStoredValues,
     submitLease: (onSaved: () => void) =>
       form.handleSubmit(async (newLease) => {
         if (!(await ensureStored())) return;

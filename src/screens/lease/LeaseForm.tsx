@@ -1,5 +1,5 @@
 import CircleHelp from 'lucide-react-native/icons/circle-question-mark';
-import { useRef } from 'react';
+import { useCallback, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View, type TextInput } from 'react-native';
 import { DateField } from '../../components/form/DateField';
@@ -17,7 +17,7 @@ import { useLeaseForm } from '../../hooks/wizard/useLeaseForm';
 import { getWizardHeaderProps, openWizardStep } from '../../navigation/wizardNavigation';
 import type { RentCase } from '../../utils/case/caseSchema';
 import { hasInitialTerm } from '../../utils/case/leaseSchema';
-import { getFirstDayOfMonth, toYearMonth } from '../../utils/dates/isoDate';
+import { getFirstDayOfMonth, toYearMonth, type YearMonth } from '../../utils/dates/isoDate';
 import { getMaxAdjustmentDate, MIN_LEASE_DATE } from '../../utils/wizard/leaseForm';
 
 interface LeaseFormProps {
@@ -41,6 +41,11 @@ export function LeaseForm({ rentCase, ensureStored, onOpenHelp }: LeaseFormProps
     const onPress = field === 'netRent' ? () => rentInputRef.current?.focus() : undefined;
     return message ? [{ message, onPress }] : [];
   });
+
+  const changeCpiMonth = useCallback(
+    (chosenCpiMonth: YearMonth) => changeValues({ chosenCpiMonth }),
+    [changeValues],
+  );
 
   function showResult() {
     Keyboard.dismiss();
@@ -94,7 +99,7 @@ export function LeaseForm({ rentCase, ensureStored, onOpenHelp }: LeaseFormProps
         today={today}
         value={values.baseCpiMonth}
         error={errors.baseCpiMonth}
-        onChange={(chosenCpiMonth) => changeValues({ chosenCpiMonth })}
+        onChange={changeCpiMonth}
       />
       <View style={styles.helpLink}>
         <LinkButton icon={CircleHelp} label={t('wizard.lease.help')} onPress={onOpenHelp} />

@@ -7,10 +7,11 @@ export function LeaseScreen({ route, navigation }: ScreenProps<'Lease'>) {
   const { rentCase, ensureStored } = useLazyCase(route.params.caseId);
   useExitOncePaid(rentCase);
   const { lease } = rentCase;
+  // The result can confirm another rate while this screen stays mounted beneath it.
+  const confirmedRate = lease?.isBaseRateConfirmed ? lease.baseRateBasisPoints : null;
   return (
     <LeaseForm
-      // The result can confirm another rate while this screen stays mounted beneath it.
-      key={lease?.isBaseRateConfirmed ? lease.baseRateBasisPoints : 'prefilled'}
+      key={`${rentCase.id}-${confirmedRate}`}
       rentCase={rentCase}
       ensureStored={ensureStored}
       onOpenHelp={() => navigation.navigate('LeaseHelp')}
