@@ -5,16 +5,13 @@ import pRetry from 'p-retry';
 import type { PushSender } from '../providers/push/PushSender';
 import type { ServerContext } from '../ServerContext';
 import type { RateDrop } from '../services/officialData/findRateDrop';
+import { enqueueRateAlertPages } from '../services/push/enqueueRateAlertPages';
 import { deleteInstallation, saveInstallation } from '../services/push/installationStore';
 import { PENDING_PUSH_COLLECTION, type MailingPush } from '../services/push/mailingPushOutbox';
+import type { RateAlertQueue, RateAlertTask } from '../services/push/rateAlertPages';
 import { retryPendingPushes } from '../services/push/retryPendingPushes';
 import { MailingLockedError, sendPendingPush } from '../services/push/sendPendingPush';
-import {
-  getTaskId,
-  sendRateAlertPage,
-  type RateAlertQueue,
-  type RateAlertTask,
-} from '../services/push/sendRateAlertPage';
+import { sendRateAlertPage } from '../services/push/sendRateAlertPage';
 import { baseOptions, type Secrets } from './baseOptions';
 import { defineCallable } from './defineCallable';
 
@@ -69,13 +66,12 @@ export function createPushFunctions(dependencies: PushDependencies) {
     ),
 
     startRateAlert: onDocumentCreated(
-      { ...baseOptions, document: 'rateDrops/{validFrom}', retry: true },
+      { ...baseOptions, document: 'rateDrops/{validFrom}', retry: true, timeoutSeconds: 540 },
       async ({ id: alertId, data: snapshot }) => {
         if (!snapshot) return;
         const { validFrom, rateBasisPoints, previousRateBasisPoints } = snapshot.data() as RateDrop;
         const rateDrop = { validFrom, rateBasisPoints, previousRateBasisPoints };
-        const task = { alertId, rateDrop, afterOwnerId: null };
-        await rateAlertQueue.enqueueTask(task, getTaskId(task));
+        await enqueueRateAlertPages(context, rateAlertQueue, { alertId, rateDrop });
       },
     ),
 
@@ -95,7 +91,7 @@ export function createPushFunctions(dependencies: PushDependencies) {
           const fields = { validFrom: task.rateDrop.validFrom, retryCount };
           context.logger.logAlert('rateAlertOverdue', 'A rate alert page keeps failing', fields);
         }
-        await sendRateAlertPage(pushContext, rateAlertQueue, task);
+        await sendRateAlertPage(pushContext, task);
       },
     ),
   };

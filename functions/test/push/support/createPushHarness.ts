@@ -3,7 +3,7 @@ import { createPushFunctions } from '../../../src/handlers/createPushFunctions';
 import { getOwnerId } from '../../../src/handlers/defineCallable';
 import type { PushSender } from '../../../src/providers/push/PushSender';
 import { stageMailingPush, type MailingPush } from '../../../src/services/push/mailingPushOutbox';
-import type { RateAlertTask } from '../../../src/services/push/sendRateAlertPage';
+import type { RateAlertTask } from '../../../src/services/push/rateAlertPages';
 import { callFunction, INSTALL_TOKEN } from '../../support/callFunction';
 import { createTestContext } from '../../support/createTestContext';
 
@@ -15,10 +15,8 @@ export function createPushHarness() {
   const context = createTestContext();
   const sendPush = vi.fn<PushSender['sendPush']>(async () => ({ kind: 'sent' }));
   const tasks: RateAlertTask[] = [];
-  const taskIds = new Set<string>();
-  const enqueueTask = vi.fn(async (task: RateAlertTask, taskId: string) => {
-    if (!taskIds.has(taskId)) tasks.push(task);
-    taskIds.add(taskId);
+  const enqueueTask = vi.fn(async (task: RateAlertTask) => {
+    if (!tasks.some(({ pageId }) => pageId === task.pageId)) tasks.push(task);
   });
   const functions = createPushFunctions({
     context,
