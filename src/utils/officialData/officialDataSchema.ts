@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import { isoDateSchema, yearMonthSchema } from '../dates/isoDate';
 
 /** One quarterly row of the BWO table. Most rows confirm the previous rate. */
-export const rateRowSchema = v.object({
+const rateRowSchema = v.object({
   validFrom: isoDateSchema,
   rateBasisPoints: v.pipe(v.number(), v.integer()),
 });
