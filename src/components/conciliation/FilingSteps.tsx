@@ -34,7 +34,7 @@ export function FilingSteps({ filing, hasAnswer, onOpen }: FilingStepsProps) {
 
   function describeParties() {
     if (!landlord) return t('conciliation.steps.landlordMissing');
-    return phoneNumber ? `${landlord.name} · ${phoneNumber}` : t('conciliation.steps.phoneMissing');
+    return phoneNumber ? `${landlord.name}\n${phoneNumber}` : t('conciliation.steps.phoneMissing');
   }
 
   function describeEnclosures() {

@@ -14,25 +14,27 @@ const timingTones: Record<FilingTiming, Tone> = {
   filed: 'success',
 };
 
-export function TimingNotice({
-  timing,
-  deadlines,
-}: {
+interface TimingNoticeProps {
   timing: FilingTiming;
   deadlines: CaseDeadlines;
-}) {
+  hasAnswer: boolean;
+}
+
+export function TimingNotice({ timing, deadlines, hasAnswer }: TimingNoticeProps) {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
   const dates = {
     firstDate: formatDate(deadlines.firstFilingDate),
     lastDate: formatDate(deadlines.filingDeadline),
   };
+  const text = t(`conciliation.timing.${timing}.text`, dates);
+  const canMoveEarlier = !hasAnswer && (timing === 'tooEarly' || timing === 'inTime');
   return (
     <Notice
       tone={timingTones[timing]}
       icon={timing === 'filed' ? undefined : Clock}
       title={t(`conciliation.timing.${timing}.title`, dates)}
-      text={t(`conciliation.timing.${timing}.text`, dates)}
+      text={canMoveEarlier ? `${text} ${t('conciliation.timing.earlierIfAnswered')}` : text}
     />
   );
 }

@@ -4,8 +4,8 @@ import type { RentCase } from '../../utils/case/caseSchema';
 import { changeConciliation } from '../../utils/conciliation/changeConciliation';
 import type { Filing } from '../../utils/conciliation/filing';
 import {
+  createFilingPartiesSchema,
   createFilingPartiesValues,
-  filingPartiesSchema,
   type FilingParties,
   type FilingPartiesValues,
 } from '../../utils/conciliation/filingPartiesForm';
@@ -13,12 +13,13 @@ import { useDraftForm } from '../app/useDraftForm';
 import { useFormValues } from '../app/useFormValues';
 
 export function useFilingPartiesForm(rentCase: RentCase, filing: Filing, onSaved: () => void) {
+  const schema = createFilingPartiesSchema(filing.terms.parties.tenantNames);
   const { form, saveSubmission } = useDraftForm({
     rentCase,
     formName: 'filingParties',
     defaultValues: createFilingPartiesValues(filing),
     // The form holds the fields of both variants, and the schema reads those of the chosen one.
-    resolver: valibotResolver(filingPartiesSchema) as Resolver<
+    resolver: valibotResolver(schema, { abortPipeEarly: false }) as Resolver<
       FilingPartiesValues,
       unknown,
       FilingParties

@@ -3,8 +3,7 @@ import type { Catalogue } from '../Catalogue';
 export const conciliation: Catalogue['conciliation'] = {
   header: 'Schlichtung',
   title: 'Schlichtung beantragen',
-  introduction:
-    'Die Behörde lädt beide Seiten ein. Das Verfahren ist kostenlos, und Sie erscheinen persönlich.',
+  introduction: 'Die Behörde lädt beide Seiten persönlich vor. Das Verfahren ist kostenlos.',
   unavailable: 'Es gibt kein Begehren zum Weiterziehen',
   unavailableText:
     'Die Schlichtung folgt auf ein versandtes Herabsetzungsbegehren mit vollständigen Angaben.',
@@ -26,13 +25,14 @@ export const conciliation: Catalogue['conciliation'] = {
       text: 'Der letzte Tag war der {{lastDate}}. Nur dieses Begehren ist verfallen: Sie können auf den nächsten Kündigungstermin ein neues stellen.',
     },
     newRequest: 'Neues Begehren beginnen',
-    alreadyPosted: 'Ich habe es rechtzeitig aufgegeben',
+    alreadyPosted: 'Ich habe es rechtzeitig versandt',
     filed: {
-      title: 'Ihr Gesuch ist unterwegs',
+      title: 'Ihr Gesuch ist eingereicht',
       text: 'Verlangt die Behörde eine handschriftliche Unterschrift, drucken Sie es hier erneut.',
     },
     queued:
       'Sie haben dieses Gesuch bezahlt. Unser Druckpartner übergibt es als Nächstes der Post.',
+    earlierIfAnswered: 'Bei einer Antwort kann die Frist früher enden.',
   },
   steps: {
     authority: 'Behörde',
@@ -65,10 +65,9 @@ export const conciliation: Catalogue['conciliation'] = {
     print: 'Drucken und unterschreiben',
     word: 'Word herunterladen',
     mailTitle: 'Wir versenden für Sie',
-    mailPrice: '{{letterPrice}} + {{registeredPrice}} für das Einschreiben',
+    mailPrice: '{{letterPrice}} + {{registeredPrice}} Einschreiben',
     mailText:
       'Sie unterschreiben auf dem Telefon. Die Behörde kann danach eine handschriftliche Unterschrift verlangen.',
-    send: 'Bezahlen & senden · {{price}}',
   },
   restrictions: {
     inkRequired:
@@ -168,7 +167,7 @@ export const conciliation: Catalogue['conciliation'] = {
   },
   posted: {
     action: 'Ich habe es versandt',
-    title: 'Wann haben Sie es aufgegeben?',
+    title: 'Wann haben Sie es versandt?',
     date: 'Datum der Postaufgabe',
     dateHint: 'Wie auf Ihrer Quittung',
     late: 'Das ist nach dem sicheren Termin vom {{lastDate}}. Die Behörde entscheidet, ob es rechtzeitig war.',

@@ -26,10 +26,11 @@ export const conciliation = {
     newRequest: 'Start a new request',
     alreadyPosted: 'I posted it in time',
     filed: {
-      title: 'Your request is on its way',
+      title: 'You have filed your request',
       text: 'If the authority asks for a signature in ink, print it again here.',
     },
     queued: 'You have paid for this request. Our print partner posts it next.',
+    earlierIfAnswered: 'The last day can be earlier if your landlord answers.',
   },
   steps: {
     authority: 'Authority',
@@ -62,9 +63,8 @@ export const conciliation = {
     print: 'Print and sign',
     word: 'Download Word',
     mailTitle: 'We post it',
-    mailPrice: '{{letterPrice}} + {{registeredPrice}} for registered mail',
+    mailPrice: '{{letterPrice}} + {{registeredPrice}} registered',
     mailText: 'You sign on your phone. The authority may ask for a signature in ink afterwards.',
-    send: 'Pay & Send · {{price}}',
   },
   restrictions: {
     inkRequired: 'This canton asks for signatures in ink. Please print and sign.',

@@ -28,10 +28,11 @@ export const conciliation: Catalogue['conciliation'] = {
     newRequest: 'Faire une nouvelle demande',
     alreadyPosted: 'Je l’ai postée à temps',
     filed: {
-      title: 'Votre requête est en route',
+      title: 'Votre requête est déposée',
       text: 'Si l’autorité exige une signature manuscrite, réimprimez la requête ici.',
     },
     queued: 'Vous avez payé cette requête. Notre partenaire d’impression va la poster.',
+    earlierIfAnswered: 'Le délai peut expirer plus tôt si votre bailleur répond.',
   },
   steps: {
     authority: 'Autorité',
@@ -64,10 +65,9 @@ export const conciliation: Catalogue['conciliation'] = {
     print: 'Imprimer et signer',
     word: 'Télécharger en Word',
     mailTitle: 'Nous la postons',
-    mailPrice: '{{letterPrice}} + {{registeredPrice}} pour le recommandé',
+    mailPrice: '{{letterPrice}} + {{registeredPrice}} recommandé',
     mailText:
       'Vous signez sur votre téléphone. L’autorité peut ensuite exiger une signature manuscrite.',
-    send: 'Payer et envoyer · {{price}}',
   },
   restrictions: {
     inkRequired: 'Ce canton exige des signatures manuscrites. Veuillez imprimer et signer.',

@@ -28,10 +28,11 @@ export const conciliation: Catalogue['conciliation'] = {
     newRequest: 'Inizia una nuova richiesta',
     alreadyPosted: 'L’ho spedita in tempo',
     filed: {
-      title: 'La Sua istanza è in viaggio',
+      title: 'La Sua istanza è presentata',
       text: 'Se l’autorità chiede una firma autografa, la ristampi qui.',
     },
     queued: 'Ha pagato questa istanza. Il nostro partner di stampa la consegnerà alla Posta.',
+    earlierIfAnswered: 'Il termine può scadere prima se il locatore risponde.',
   },
   steps: {
     authority: 'Autorità',
@@ -64,9 +65,8 @@ export const conciliation: Catalogue['conciliation'] = {
     print: 'Stampa e firma',
     word: 'Scarica in Word',
     mailTitle: 'La spediamo noi',
-    mailPrice: '{{letterPrice}} + {{registeredPrice}} per la raccomandata',
+    mailPrice: '{{letterPrice}} + {{registeredPrice}} raccomandata',
     mailText: 'Firma sul telefono. L’autorità può chiedere in seguito una firma autografa.',
-    send: 'Paga e invia · {{price}}',
   },
   restrictions: {
     inkRequired: 'Questo Cantone esige firme autografe. La preghiamo di stampare e firmare.',

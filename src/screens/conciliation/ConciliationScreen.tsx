@@ -8,12 +8,14 @@ import { useToday } from '../../hooks/app/useToday';
 import { getFilingTiming, isFilingMailed } from '../../utils/conciliation/filingRules';
 import { MailRouteCard, PrintRouteCard, stepRoutes } from './FilingRouteCards';
 import { MissedFilingScreen } from './MissedFilingScreen';
+import { PostedButton } from './PostedButton';
 import { withFiling, type FilingScreenProps } from './withFiling';
 
 function FilingOverview(props: FilingScreenProps<'Conciliation'>) {
   const { navigation, rentCase, filing, deadlines } = props;
   const { t } = useTranslation();
   const timing = getFilingTiming(rentCase, deadlines, useToday());
+  const hasAnswer = rentCase.answer !== null;
   const isMailed = isFilingMailed(rentCase);
   if (timing === 'missed') return <MissedFilingScreen {...props} />;
   return (
@@ -22,16 +24,18 @@ function FilingOverview(props: FilingScreenProps<'Conciliation'>) {
       title={t('conciliation.title')}
       introduction={t('conciliation.introduction')}
     >
-      <TimingNotice timing={timing} deadlines={deadlines} />
+      <TimingNotice timing={timing} deadlines={deadlines} hasAnswer={hasAnswer} />
       {isMailed && timing !== 'filed' && (
         <Notice tone="accent" text={t('conciliation.timing.queued')} />
       )}
       <FilingSteps
         filing={filing}
-        hasAnswer={rentCase.answer !== null}
+        hasAnswer={hasAnswer}
         onOpen={(step) => navigation.navigate(stepRoutes[step], { caseId: rentCase.id })}
       />
-      <PrintRouteCard {...props} />
+      <PrintRouteCard {...props}>
+        <PostedButton variant="plain" caseId={rentCase.id} timing={timing} deadlines={deadlines} />
+      </PrintRouteCard>
       {timing !== 'filed' && !isMailed && <MailRouteCard {...props} />}
     </Screen>
   );

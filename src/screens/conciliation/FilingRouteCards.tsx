@@ -2,6 +2,7 @@ import type { TFunction } from 'i18next';
 import FileDown from 'lucide-react-native/icons/file-down';
 import Printer from 'lucide-react-native/icons/printer';
 import Send from 'lucide-react-native/icons/send';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RouteCard } from '../../components/conciliation/RouteCard';
 import { Button } from '../../components/ui/Button';
@@ -35,7 +36,8 @@ export function PrintRouteCard({
   navigation,
   rentCase,
   filing,
-}: FilingScreenProps<'Conciliation'>) {
+  children,
+}: FilingScreenProps<'Conciliation'> & { children: ReactNode }) {
   const { t } = useTranslation();
   const { downloadWord, isDownloading } = useDownloadWord(rentCase);
   const missingDetails = listMissingDetails(filing);
@@ -66,6 +68,7 @@ export function PrintRouteCard({
         isLoading={isDownloading}
         onPress={downloadWord}
       />
+      {children}
     </RouteCard>
   );
 }
@@ -110,7 +113,7 @@ export function MailRouteCard({
     >
       <Button
         variant="secondary"
-        label={t('conciliation.routes.send', { price: formatChf(price.totalCents) })}
+        label={t('send.preview.pay', { amount: formatChf(price.totalCents) })}
         isDisabled={obstacle !== null}
         onPress={openNextStep}
       />

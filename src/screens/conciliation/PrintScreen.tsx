@@ -1,7 +1,6 @@
 import FileDown from 'lucide-react-native/icons/file-down';
 import Printer from 'lucide-react-native/icons/printer';
 import Share from 'lucide-react-native/icons/share';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PrintChecklist } from '../../components/conciliation/PrintChecklist';
 import { TimingNotice } from '../../components/conciliation/TimingNotice';
@@ -17,7 +16,7 @@ import { useDownloadWord } from '../../hooks/conciliation/useDownloadWord';
 import { usePrintedFiling } from '../../hooks/conciliation/usePrintedFiling';
 import { useShareFile } from '../../hooks/send/useShareFile';
 import { getFilingTiming } from '../../utils/conciliation/filingRules';
-import { PostedSheet } from './PostedSheet';
+import { PostedButton } from './PostedButton';
 import { withFiling, type FilingScreenProps } from './withFiling';
 
 function PrintAndSign({
@@ -30,7 +29,6 @@ function PrintAndSign({
   const { pdf, file } = usePrintedFiling(rentCase);
   const { shareFile, printPdf } = useShareFile();
   const { downloadWord } = useDownloadWord(rentCase);
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const timing = getFilingTiming(rentCase, deadlines, useToday());
 
   return (
@@ -47,17 +45,18 @@ function PrintAndSign({
               onPress={() => file && printPdf(file)}
             />
           )}
-          {timing !== 'tooEarly' && timing !== 'filed' && (
-            <Button
-              variant="secondary"
-              label={t('conciliation.posted.action')}
-              onPress={() => setIsSheetOpen(true)}
-            />
-          )}
+          <PostedButton
+            variant="secondary"
+            caseId={rentCase.id}
+            timing={timing}
+            deadlines={deadlines}
+          />
         </>
       }
     >
-      {timing !== 'filed' && <TimingNotice timing={timing} deadlines={deadlines} />}
+      {timing !== 'filed' && (
+        <TimingNotice timing={timing} deadlines={deadlines} hasAnswer={rentCase.answer !== null} />
+      )}
       {pdf.isError ? (
         <Notice
           tone="error"
@@ -88,12 +87,6 @@ function PrintAndSign({
           onPress={downloadWord}
         />
       </RowCard>
-      <PostedSheet
-        caseId={rentCase.id}
-        deadlines={deadlines}
-        isVisible={isSheetOpen}
-        onClose={() => setIsSheetOpen(false)}
-      />
     </Screen>
   );
 }

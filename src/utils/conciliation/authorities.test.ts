@@ -73,6 +73,11 @@ test('every office has a valid address that fits the window, and a letter langua
   expect(invalidOffices.map(({ id }) => id)).toEqual([]);
 });
 
+test('every office has a street or a PO box, which registered mail requires', () => {
+  const offices = allAuthorities.filter(({ address }) => !address.street && !address.poBox);
+  expect(offices).toEqual([]);
+});
+
 test.each([
   ['ge', 'de', 'fr'],
   ['vs', 'de', 'de'],

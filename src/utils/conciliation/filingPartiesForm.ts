@@ -15,6 +15,8 @@ export type FilingPartiesValues = {
   nonSigningAddress: AddressFormValues;
 };
 
+export type FilingParties = Pick<Filing, 'phoneNumber' | 'landlord' | 'nonSigningTenant'>;
+
 export type PhoneNumberError = 'phoneMissing' | 'phoneMalformed';
 
 export function createFilingPartiesValues(filing: Filing): FilingPartiesValues {
@@ -41,22 +43,31 @@ const commonEntries = {
   landlord: namedAddressFormSchema,
 };
 
-export const filingPartiesSchema = v.pipe(
-  v.variant('hasNonSigningTenant', [
-    v.object({ ...commonEntries, hasNonSigningTenant: v.literal(false) }),
-    v.object({
-      ...commonEntries,
-      hasNonSigningTenant: v.literal(true),
-      nonSigningIndex: v.nullable(v.number()),
-      nonSigningAddress: namedAddressFormSchema,
+/** Typing a listed tenant's name counts as choosing that tenant, who cannot be on both sides. */
+function findTenantIndex(tenantNames: string[], name: string): number | null {
+  const index = tenantNames.findIndex(
+    (tenantName) => tenantName.toLowerCase() === name.toLowerCase(),
+  );
+  return index >= 0 && tenantNames.length > 1 ? index : null;
+}
+
+export function createFilingPartiesSchema(tenantNames: string[]) {
+  return v.pipe(
+    v.variant('hasNonSigningTenant', [
+      v.object({ ...commonEntries, hasNonSigningTenant: v.literal(false) }),
+      v.object({
+        ...commonEntries,
+        hasNonSigningTenant: v.literal(true),
+        nonSigningIndex: v.nullable(v.number()),
+        nonSigningAddress: namedAddressFormSchema,
+      }),
+    ]),
+    v.transform((values): FilingParties => {
+      const { phoneNumber, landlord } = values;
+      if (!values.hasNonSigningTenant) return { phoneNumber, landlord, nonSigningTenant: null };
+      const address = values.nonSigningAddress;
+      const tenantIndex = values.nonSigningIndex ?? findTenantIndex(tenantNames, address.name);
+      return { phoneNumber, landlord, nonSigningTenant: { tenantIndex, address } };
     }),
-  ]),
-  v.transform((values) => ({
-    phoneNumber: values.phoneNumber,
-    landlord: values.landlord,
-    nonSigningTenant: values.hasNonSigningTenant
-      ? { tenantIndex: values.nonSigningIndex, address: values.nonSigningAddress }
-      : null,
-  })),
-);
-export type FilingParties = v.InferOutput<typeof filingPartiesSchema>;
+  );
+}
