@@ -1,3 +1,4 @@
+import { useCallback } from 'react';
 import { useWatch, type FieldValues, type UseFormReturn } from 'react-hook-form';
 
 /** Binds a whole form to controlled fields. After a failed submit, each change validates again. */
@@ -7,10 +8,13 @@ export function useFormValues<Values extends FieldValues, Output>(
   const values = useWatch({ control: form.control, compute: (allValues: Values) => allValues });
   const { submitCount, isSubmitting } = form.formState;
 
-  function changeValues(changes: Partial<Values>) {
-    form.setValues(changes);
-    if (submitCount > 0) void form.trigger();
-  }
+  const changeValues = useCallback(
+    (changes: Partial<Values>) => {
+      form.setValues(changes);
+      if (submitCount > 0) void form.trigger();
+    },
+    [form, submitCount],
+  );
 
   return { values, changeValues, submitCount, isSubmitting };
 }
