@@ -49,6 +49,22 @@ test.each([
   },
 );
 
+test.each([
+  { isRegistered: true, failureReason: 'addressRejected' },
+  { isRegistered: false, failureReason: null },
+])(
+  'a recipient without street and PO box with isRegistered=$isRegistered gives $failureReason',
+  async ({ isRegistered, failureReason }) => {
+    const orders = await setUpOrders();
+    const recipientAddress = { ...sampleEnvelope.recipientAddress, street: '', houseNo: '' };
+
+    const order = await orders.createPayableOrder({ isRegistered }, { recipientAddress });
+
+    expect(order).toMatchObject({ failureReason });
+    expect(orders.stripe.listSessions()).toHaveLength(failureReason ? 0 : 1);
+  },
+);
+
 test('a conciliation bundle of 30 pages is mailed', async () => {
   const orders = await setUpOrders();
   const pdfBase64 = await createLetterPdf({ pageCount: 30 });

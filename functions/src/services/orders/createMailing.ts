@@ -9,7 +9,8 @@ import { checkDailyQuota } from './record/dailyQuota';
 import { getDraftFileName, getProviderKey } from './record/orderIds';
 import { assertUnlocked, retryWhileLocked, runWithLock } from './record/orderLock';
 import type { OrderChanges, OrderRecord } from './record/OrderRecord';
-import { readOwnOrder, type OrderUpdate } from './record/orderStore';
+import { readOwnOrder, updateOrder, type OrderUpdate } from './record/orderStore';
+import { requestUnpaidStop } from './record/orderTransitions';
 import { evictExcessDrafts } from './steps/evictExcessDrafts';
 
 interface Content {
@@ -32,6 +33,13 @@ function decodeContent(request: EndpointRequest<'createMailing'>): Content {
   const envelope = { recipientAddress, senderAddress };
   const hash = createHash('sha256').update(JSON.stringify(envelope)).update(pdf);
   return { pdf, envelope, contentDigest: hash.digest('hex') };
+}
+
+/** The partner checks the envelope of registered mail only when sending, after the payment. */
+function isEnvelopeComplete({ recipientAddress, senderAddress }: Envelope): boolean {
+  return [recipientAddress, senderAddress].every(({ name, street, poBox, city }) =>
+    [name, poBox || street, city].every((part) => part.trim() !== ''),
+  );
 }
 
 function needsUpload(order: OrderRecord, { contentDigest }: Content): boolean {
@@ -92,6 +100,11 @@ export async function createMailing(
   return retryWhileLocked(async () => {
     const order = await readOwnOrder(context, request.paymentId, ownerId);
     if (!needsUpload(order, content)) return order;
+    if (order.isRegistered && !isEnvelopeComplete(content.envelope)) {
+      return updateOrder(context, order.paymentId, (current) =>
+        requestUnpaidStop(current, 'addressRejected'),
+      );
+    }
     assertUnlocked(context, order);
     return runWithLock(context, order.paymentId, {
       claimStep: (current, transaction) => claimUpload(context, transaction, current, content),
