@@ -61,7 +61,8 @@ test('a draft typed key by key resumes at its step after a restart', async ({ pa
     .toContain('"city":"Zürich"');
 
   await launchApp(page);
-  await page.getByRole('button', { name: /Draft/ }).click();
+  await page.getByRole('button', { name: /Not sent yet/ }).click();
+  await getButton(page, 'Continue').click();
 
   await expect(getField(page, 'Your full name')).toHaveValue('Milena Šarić');
   await expect(getField(page, 'Rented home: Town')).toHaveValue('Zürich');

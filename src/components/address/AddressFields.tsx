@@ -60,6 +60,9 @@ export function AddressFields({
   const inputs = useRef<Partial<Record<AddressField, TextInput | null>>>({});
   const [isExpanded, setIsExpanded] = useState(false);
   if (!isExpanded && (values.careOf !== '' || values.poBox !== '')) setIsExpanded(true);
+  // A message does not fit below a narrow field. The rows stay stacked, so that typing moves nothing.
+  const [hadNarrowError, setHadNarrowError] = useState(false);
+  if (!hadNarrowError && (errors?.houseNo ?? errors?.postcode)) setHadNarrowError(true);
   const { fontScale } = useWindowDimensions();
   useImperativeHandle(ref, () => ({ focusField: (field) => inputs.current[field]?.focus() }), []);
 
@@ -91,7 +94,7 @@ export function AddressFields({
     );
   }
 
-  const isStacked = fontScale > 1.3;
+  const isStacked = fontScale > 1.3 || hadNarrowError;
   const rowStyle = isStacked ? styles.fields : styles.row;
   const [wideStyle, narrowStyle] = isStacked ? [] : [styles.wide, styles.narrow];
   return (

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../locales/useFormat';
-import type { Claim } from '../../utils/case/claimSchema';
+import type { IsoDate } from '../../utils/dates/isoDate';
 import { formatChf } from '../../utils/format/formatNumbers';
 import { costPractice } from '../../utils/law/legalParameters';
 import type { LocalAnswers } from '../../utils/wizard/localAnswers';
@@ -13,9 +13,13 @@ import { FormSection } from './FormSection';
 interface QuestionProps {
   answers: LocalAnswers;
   error: string | undefined;
-  /** Returns the claim that the given answers would lead to. */
-  previewClaim: (answers: Partial<LocalAnswers>) => Claim | null;
   onChange: (answers: Partial<LocalAnswers>) => void;
+}
+
+interface DatesQuestionProps extends QuestionProps {
+  town: string;
+  customaryMonths: number[];
+  previewEffectiveDate: (answers: Partial<LocalAnswers>) => IsoDate;
 }
 
 export function DatesQuestion({
@@ -23,9 +27,9 @@ export function DatesQuestion({
   customaryMonths,
   answers,
   error,
-  previewClaim,
+  previewEffectiveDate,
   onChange,
-}: QuestionProps & { town: string; customaryMonths: number[] }) {
+}: DatesQuestionProps) {
   const { t } = useTranslation();
   const { formatDate, language } = useFormat();
   const title = t('wizard.local.datesTitle');
@@ -33,8 +37,8 @@ export function DatesQuestion({
   const hasLeaseDates = answers.datesAnswer === 'leaseDates';
 
   function describeStart(datesAnswer: LocalAnswers['datesAnswer']) {
-    const claim = previewClaim({ datesAnswer });
-    return claim ? t('wizard.result.lowerRentFrom', { date: formatDate(claim.effectiveDate) }) : '';
+    const date = formatDate(previewEffectiveDate({ datesAnswer }));
+    return t('wizard.result.lowerRentFrom', { date });
   }
 
   const choices: Choice<LocalAnswers['datesAnswer']>[] = [
@@ -85,18 +89,23 @@ export function DatesQuestion({
   );
 }
 
+interface CostsQuestionProps extends QuestionProps {
+  lucernePercentPerYear: number;
+  previewSavingCents: (answers: Partial<LocalAnswers>) => number;
+}
+
 export function CostsQuestion({
   lucernePercentPerYear,
   answers,
   error,
-  previewClaim,
+  previewSavingCents,
   onChange,
-}: QuestionProps & { lucernePercentPerYear: number }) {
+}: CostsQuestionProps) {
   const { t } = useTranslation();
   const title = t('wizard.local.costsTitle');
   const rates = { lucerne: lucernePercentPerYear, default: costPractice.defaultPercentPerYear };
   const choices = (['lucerne', 'default'] as const).map((costsAnswer) => {
-    const amount = formatChf(previewClaim({ costsAnswer })?.monthlySavingCents ?? 0);
+    const amount = formatChf(previewSavingCents({ costsAnswer }));
     return {
       value: costsAnswer,
       label: t(`wizard.local.costChoices.${costsAnswer}`, { rate: rates[costsAnswer] }),

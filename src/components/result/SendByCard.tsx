@@ -1,11 +1,14 @@
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../../locales/useFormat';
 import type { Lease } from '../../utils/case/leaseSchema';
 import type { PositiveClaimResult } from '../../utils/claim/calculateClaim';
 import { getDayAfterTerm } from '../../utils/claim/effectiveDate';
 import { addMonthsToDate, type IsoDate } from '../../utils/dates/isoDate';
 import { RowCard } from '../ui/Card';
+import { Icon } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
 import { Notice } from '../ui/Notice';
 import { describeTerminationMonths } from '../wizard/describeTerminationMonths';
@@ -54,6 +57,11 @@ export function SendByCard({ lease, result, today, isSelfSent, onPress }: SendBy
           title={getTitle()}
           subtitle={getSubtitle()}
           onPress={onPress}
+          trailing={
+            <View style={styles.chevron}>
+              <Icon icon={ChevronRight} size={18} />
+            </View>
+          }
         />
       </RowCard>
       {isDistant && !isSelfSent && (
@@ -62,3 +70,6 @@ export function SendByCard({ lease, result, today, isSelfSent, onPress }: SendBy
     </>
   );
 }
+
+// The chevron lines up with the breakdown's, which leaves the subtitle one line.
+const styles = StyleSheet.create({ chevron: { marginLeft: -10 } });

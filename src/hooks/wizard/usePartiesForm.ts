@@ -4,6 +4,7 @@ import type { Resolver } from 'react-hook-form';
 import type { RentCase } from '../../utils/case/caseSchema';
 import type { Lease } from '../../utils/case/leaseSchema';
 import { calculateClaim } from '../../utils/claim/calculateClaim';
+import { selectEffectiveDate } from '../../utils/claim/effectiveDate';
 import { applyLocalAnswers, type LocalAnswers } from '../../utils/wizard/localAnswers';
 import {
   createPartiesStepSchema,
@@ -44,6 +45,10 @@ export function usePartiesForm(rentCase: RentCase, lease: Lease, onSaved: () => 
   const { values } = formValues;
   const questions = findStepQuestions(values, context);
 
+  function applyAnswers(answers: Partial<LocalAnswers>) {
+    return applyLocalAnswers(lease, questions, { ...values, ...answers });
+  }
+
   async function storeSubmission(submission: PartiesSubmission) {
     if (!(await saveSubmission((storedCase) => ({ ...storedCase, ...submission })))) return;
     setPendingChange(null);
@@ -54,11 +59,11 @@ export function usePartiesForm(rentCase: RentCase, lease: Lease, onSaved: () => 
     ...formValues,
     errors: form.formState.errors,
     questions,
-    /** Returns the claim that `answers` would give, or null if they leave none. */
-    previewClaim(answers: Partial<LocalAnswers>) {
-      const answeredLease = applyLocalAnswers(lease, questions, { ...values, ...answers });
-      const result = calculateClaim({ ...basis, lease: answeredLease });
-      return result.kind === 'claim' ? result.claim : null;
+    previewEffectiveDate: (answers: Partial<LocalAnswers>) =>
+      selectEffectiveDate(applyAnswers(answers), basis.receiptDate),
+    previewSavingCents(answers: Partial<LocalAnswers>) {
+      const result = calculateClaim({ ...basis, lease: applyAnswers(answers) });
+      return result.kind === 'claim' ? result.claim.monthlySavingCents : 0;
     },
     submitParties: () =>
       form.handleSubmit(async (submission) => {

@@ -1,7 +1,7 @@
 export const wizardLease = {
   lease: {
     title: 'Your lease today',
-    selfSentTitle: 'Your lease when you wrote',
+    selfSentTitle: 'Your lease at the time',
     netRent: 'Net rent per month',
     netRentHint: 'Without utilities and parking',
     adjustmentDate: 'Last rent change, or start of lease',

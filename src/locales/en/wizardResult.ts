@@ -1,7 +1,7 @@
 export const wizardResult = {
   result: {
     title: 'You can ask for less',
-    selfSentTitle: 'Your claim when you wrote',
+    selfSentTitle: 'Your claim at the time',
     selfSentText:
       'Calculated for {{date}}, the day you sent your request. Follow-ups name this rent and date. If you asked for another date, change it below.',
     monthlySaving: 'Your saving per month',

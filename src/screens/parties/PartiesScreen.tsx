@@ -54,11 +54,6 @@ export function PartiesScreen({ route, rentCase, lease }: ScreenProps<'Parties'>
           : () => tenantFields.current?.focusName(tenantIndex),
     }),
   );
-  const questionProps = {
-    answers: values,
-    previewClaim: form.previewClaim,
-    onChange: changeValues,
-  };
 
   const { isAddressRejected } = route.params;
   const recipientName = values.recipientKind === 'landlord' ? 'landlord' : 'propertyManager';
@@ -124,7 +119,9 @@ export function PartiesScreen({ route, rentCase, lease }: ScreenProps<'Parties'>
       {values.hasReturnAddress && renderAddress('returnAddress')}
       {questions.customaryMonths && (
         <DatesQuestion
-          {...questionProps}
+          answers={values}
+          onChange={changeValues}
+          previewEffectiveDate={form.previewEffectiveDate}
           town={findRentalLocality(values)?.municipality ?? ''}
           customaryMonths={questions.customaryMonths}
           error={translateAnswerError(t, errors, 'datesAnswer')}
@@ -132,7 +129,9 @@ export function PartiesScreen({ route, rentCase, lease }: ScreenProps<'Parties'>
       )}
       {questions.lucerneCostPercentPerYear !== null && (
         <CostsQuestion
-          {...questionProps}
+          answers={values}
+          onChange={changeValues}
+          previewSavingCents={form.previewSavingCents}
           lucernePercentPerYear={questions.lucerneCostPercentPerYear}
           error={translateAnswerError(t, errors, 'costsAnswer')}
         />

@@ -1,11 +1,26 @@
 import { screen } from '@testing-library/react-native';
-import { createDraftCase, createPaidCase, createSignedCase } from '../../fixtures/caseFixtures';
-import { getCurrentRouteName, readStoredCases, renderApp, restartApp } from '../support/renderApp';
+import { calculateCaseClaim } from '../../../src/utils/claim/calculateCaseClaim';
+import {
+  createDraftCase,
+  createPaidCase,
+  createSignedCase,
+  createSignedTerms,
+  TEST_DATE,
+} from '../../fixtures/caseFixtures';
+import { officialDataFixture } from '../../fixtures/officialDataFixture';
+import {
+  getCurrentRouteName,
+  openScreen,
+  readStoredCases,
+  renderApp,
+  restartApp,
+} from '../support/renderApp';
 import { enterLease, fillField, openStep, pressControl, RENT_LABEL } from './wizardSteps';
 
 async function resumeAfterRestart(platform) {
   await restartApp(platform);
-  await pressControl(/Draft/);
+  await pressControl(/Not sent yet/);
+  await pressControl('Continue');
 }
 
 test('a check that is left without an entry stores no case', async () => {
@@ -101,4 +116,35 @@ test('a self-sent request is calculated for its own day and sells no letter', as
   expect(screen.getByText('Step 2 of 4')).toBeOnTheScreen();
   expect(screen.getByText('Lower rent from 1 April 2027')).toBeOnTheScreen();
   expect(screen.queryByText(/Write my letter|A-Post/)).toBeNull();
+});
+
+test('a signed self-sent request returns to its case instead of a preview', async () => {
+  const selfSentRequest = { sentDate: '2027-01-08', isRegistered: false, deliveredDate: null };
+  const rentCase = createSignedCase({ selfSentRequest });
+  rentCase.signedTerms = createSignedTerms({
+    claim: calculateCaseClaim(rentCase, officialDataFixture, TEST_DATE).claim,
+  });
+  await openStep('Parties', rentCase);
+
+  await pressControl('Next');
+
+  expect(getCurrentRouteName()).toBe('CaseDetail');
+});
+
+test('a new request after a returned one is prefilled and passes through the parties', async () => {
+  const returnedCase = createPaidCase({
+    mailingStatus: 'returned',
+    returnReason: 'wrongAddress',
+    sentDate: '2027-01-11',
+    endedDate: '2027-01-14',
+  });
+  await renderApp({ cases: [returnedCase], now: '2027-01-15' });
+  await openScreen('CaseDetail', { caseId: returnedCase.id });
+
+  await pressControl('Start a new request');
+  expect(screen.getByLabelText(RENT_LABEL)).toHaveDisplayValue('2’150');
+  await pressControl('Show my result');
+  await pressControl(/^Write my letter/);
+
+  expect(screen.getByLabelText('Landlord: Street')).toHaveDisplayValue('Marktgasse');
 });
