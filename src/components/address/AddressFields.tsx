@@ -1,13 +1,8 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useImperativeHandle, useRef, useState, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  StyleSheet,
-  useWindowDimensions,
-  View,
-  type TextInput,
-  type TextInputProps,
-} from 'react-native';
+import { StyleSheet, View, type TextInput, type TextInputProps } from 'react-native';
+import { useIsTextLarge } from '../../theme/useIsTextLarge';
 import {
   changePostcode,
   type AddressField,
@@ -63,7 +58,7 @@ export function AddressFields({
   // A message does not fit below a narrow field. The rows stay stacked, so that typing moves nothing.
   const [hadNarrowError, setHadNarrowError] = useState(false);
   if (!hadNarrowError && (errors?.houseNo ?? errors?.postcode)) setHadNarrowError(true);
-  const { fontScale } = useWindowDimensions();
+  const isTextLarge = useIsTextLarge();
   useImperativeHandle(ref, () => ({ focusField: (field) => inputs.current[field]?.focus() }), []);
 
   function changeField(field: AddressField, text: string) {
@@ -94,7 +89,7 @@ export function AddressFields({
     );
   }
 
-  const isStacked = fontScale > 1.3 || hadNarrowError;
+  const isStacked = isTextLarge || hadNarrowError;
   const rowStyle = isStacked ? styles.fields : styles.row;
   const [wideStyle, narrowStyle] = isStacked ? [] : [styles.wide, styles.narrow];
   return (

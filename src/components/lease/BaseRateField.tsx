@@ -1,6 +1,7 @@
 import { Fragment, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useIsTextLarge } from '../../theme/useIsTextLarge';
 import { findAlternativeRates, listBaseRates } from '../../utils/claim/leasePrefill';
 import type { IsoDate } from '../../utils/dates/isoDate';
 import { formatRate } from '../../utils/format/formatNumbers';
@@ -59,6 +60,7 @@ interface PrefillHintProps {
 /** "From your date. Does it say 1.50 % or 1.25 %?", with each rate as a button. */
 function PrefillHint({ alternativeRates, onSelect }: PrefillHintProps) {
   const { t } = useTranslation();
+  const isTextLarge = useIsTextLarge();
   const lastIndex = alternativeRates.length - 1;
   const renderText = (text: string) => (
     <AppText variant="secondary" color="textSecondary">
@@ -66,7 +68,7 @@ function PrefillHint({ alternativeRates, onSelect }: PrefillHintProps) {
     </AppText>
   );
   return (
-    <View style={styles.sentence}>
+    <View style={[styles.sentence, { columnGap: isTextLarge ? 8 : 4 }]}>
       {renderText(t('wizard.lease.prefilledHint'))}
       {lastIndex >= 0 && renderText(t('wizard.lease.alternativesStart'))}
       {alternativeRates.map((rate, index) => (
@@ -91,7 +93,7 @@ function PrefillHint({ alternativeRates, onSelect }: PrefillHintProps) {
 
 const styles = StyleSheet.create({
   field: { gap: 6 },
-  sentence: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 4 },
+  sentence: { flexDirection: 'row', flexWrap: 'wrap' },
   // The touch target extends beyond the line without moving it.
   rate: {
     flexDirection: 'row',

@@ -52,12 +52,12 @@ export function ExampleDocument({ kind }: { kind: DocumentKind }) {
         {renderLines(['46%', '32%'])}
         {renderRow({
           label: t('wizard.help.paper.netRent'),
-          previousValue: '2’028.00',
-          value: '2’150.00',
+          previousValue: '2’028',
+          value: '2’150',
           mark: 'netRent',
         })}
-        {renderRow({ label: t('wizard.help.paper.utilities'), value: '220.00' })}
-        {renderRow({ label: t('wizard.help.paper.total'), value: '2’370.00' })}
+        {renderRow({ label: t('wizard.help.paper.utilities'), value: '220' })}
+        {renderRow({ label: t('wizard.help.paper.total'), value: '2’370' })}
         {renderRow({
           label: t(isNotice ? 'wizard.help.paper.effective' : 'wizard.help.paper.start'),
           value: '01.07.2024',

@@ -80,6 +80,6 @@ export function TenantFields({ names, errors, onChange, ref }: TenantFieldsProps
 }
 
 const styles = StyleSheet.create({
-  removeLink: { marginBottom: -8 },
-  addLink: { marginVertical: -8 },
+  removeLink: { marginBottom: -4 },
+  addLink: { marginTop: -4, marginBottom: -8 },
 });

@@ -1,10 +1,12 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { ColorName } from '../../theme/colors';
 import { minHeights } from '../../theme/metrics';
+import { useIsTextLarge } from '../../theme/useIsTextLarge';
 import type { ClaimFigures } from '../../utils/claim/calculateClaim';
 import {
+  formatAmount,
   formatCompactChf,
   formatCpiValue,
   formatRate,
@@ -27,7 +29,7 @@ interface BreakdownProps {
 export function Breakdown({ figures, onOpen }: BreakdownProps) {
   const { t } = useTranslation();
   const hasSaving = figures.monthlySavingCents > 0;
-  const rents = [figures.netRentCents, figures.newRentCents].map(formatCompactChf);
+  const rentChange = `${formatCompactChf(figures.netRentCents)} → ${formatAmount(figures.newRentCents)}`;
   return (
     <RowCard>
       <BreakdownRow
@@ -60,7 +62,7 @@ export function Breakdown({ figures, onOpen }: BreakdownProps) {
       <BreakdownRow
         isTotal
         title={t(hasSaving ? 'wizard.result.net' : 'wizard.result.balance')}
-        detail={hasSaving ? rents.join(' → ') : undefined}
+        detail={hasSaving ? rentChange : undefined}
         percent={-figures.netReductionPercent}
         percentColor={hasSaving ? 'success' : 'text'}
         onPress={() => onOpen('net')}
@@ -86,7 +88,7 @@ function BreakdownRow({
   isTotal,
   onPress,
 }: BreakdownRowProps) {
-  const isStacked = useWindowDimensions().fontScale > 1.3;
+  const isStacked = useIsTextLarge();
   const percentText = formatSignedPercent(percent);
   return (
     <Touchable

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useFormat } from '../../locales/useFormat';
+import { useIsTextLarge } from '../../theme/useIsTextLarge';
 import { allMonths } from '../../utils/claim/effectiveDate';
 import { formatMonthName } from '../../utils/format/formatDates';
 import { legalParameters } from '../../utils/law/legalParameters';
@@ -42,7 +43,7 @@ interface TerminationMonthsFieldProps {
 export function TerminationMonthsField({ value, error, onChange }: TerminationMonthsFieldProps) {
   const { t } = useTranslation();
   const { language } = useFormat();
-  const isTextLarge = useWindowDimensions().fontScale > 1.3;
+  const isTextLarge = useIsTextLarge();
   const label = t('wizard.dates.months');
   const toggleMonth = (toggledMonth: number) =>
     onChange(allMonths.filter((month) => value.includes(month) !== (month === toggledMonth)));

@@ -10,7 +10,7 @@ export const wizardResult = {
     effectiveDate: 'From',
     rate: 'Lower reference rate',
     inflation: 'Inflation',
-    inflationDetail: '{{share}}\u00a0% of index {{cpiBase}} → {{cpiCurrent}}',
+    inflationDetail: '{{share}}\u00a0% of index {{cpiBase}}\u00a0→\u00a0{{cpiCurrent}}',
     costs: 'Landlord’s costs',
     costsDetail_one: '{{rate}}\u00a0% a year for {{count}} month',
     costsDetail_other: '{{rate}}\u00a0% a year for {{count}} months',

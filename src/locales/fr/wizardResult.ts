@@ -10,7 +10,7 @@ export const wizardResult = {
     effectiveDate: 'Dès le',
     rate: 'Baisse du taux',
     inflation: 'Renchérissement',
-    inflationDetail: '{{share}}\u00a0% de l’indice {{cpiBase}} → {{cpiCurrent}}',
+    inflationDetail: '{{share}}\u00a0% de l’indice {{cpiBase}}\u00a0→\u00a0{{cpiCurrent}}',
     costs: 'Hausse des coûts',
     costsDetail_one: '{{rate}}\u00a0% par an sur {{count}} mois',
     costsDetail_other: '{{rate}}\u00a0% par an sur {{count}} mois',

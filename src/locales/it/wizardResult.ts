@@ -10,7 +10,7 @@ export const wizardResult = {
     effectiveDate: 'Dal',
     rate: 'Tasso più basso',
     inflation: 'Rincaro',
-    inflationDetail: '{{share}}\u00a0% dell’indice {{cpiBase}} → {{cpiCurrent}}',
+    inflationDetail: '{{share}}\u00a0% dell’indice {{cpiBase}}\u00a0→\u00a0{{cpiCurrent}}',
     costs: 'Aumento dei costi',
     costsDetail_one: '{{rate}}\u00a0% all’anno per {{count}} mese',
     costsDetail_other: '{{rate}}\u00a0% all’anno per {{count}} mesi',

@@ -17,9 +17,11 @@ import { RowCard } from '../../components/ui/Card';
 import { Notice } from '../../components/ui/Notice';
 import { ChipRow } from '../../components/wizard/ChipRow';
 import type { ScreenProps } from '../../navigation/Stack';
+import { useIsTextLarge } from '../../theme/useIsTextLarge';
 
 export function LeaseHelpScreen({ navigation }: ScreenProps<'LeaseHelp'>) {
   const { t } = useTranslation();
+  const isTextLarge = useIsTextLarge();
   const [documentKind, setDocumentKind] = useState<DocumentKind>('notice');
   return (
     <Screen
@@ -42,10 +44,12 @@ export function LeaseHelpScreen({ navigation }: ScreenProps<'LeaseHelp'>) {
       <ExampleDocument kind={documentKind} />
       <RowCard>
         {markedValues.map((value, index) => (
-          <View key={value} accessible style={styles.legendRow}>
+          <View key={value} accessible style={[styles.legendRow, !isTextLarge && styles.columns]}>
             <NumberMarker number={index + 1} />
-            <View style={styles.legendTexts}>
-              <AppText weight="semibold">{t(`wizard.help.legend.${value}.title`)}</AppText>
+            <View style={!isTextLarge && styles.legendTexts}>
+              <AppText weight="semibold" maxFontSizeMultiplier={1.8}>
+                {t(`wizard.help.legend.${value}.title`)}
+              </AppText>
               <AppText variant="secondary" color="textSecondary">
                 {t(`wizard.help.legend.${value}.text`)}
               </AppText>
@@ -63,7 +67,8 @@ export function LeaseHelpScreen({ navigation }: ScreenProps<'LeaseHelp'>) {
 }
 
 const styles = StyleSheet.create({
-  tab: { flexGrow: 1 },
-  legendRow: { flexDirection: 'row', gap: 12, paddingVertical: 12 },
+  tab: { flexGrow: 1, paddingHorizontal: 8 },
+  legendRow: { gap: 12, paddingVertical: 12 },
+  columns: { flexDirection: 'row' },
   legendTexts: { flex: 1 },
 });
