@@ -109,6 +109,18 @@ for (const [description, tenantNames] of [
   }
 }
 
+test('a request in regular type with the longest property and landlord stays on one page', async ({
+  page,
+}) => {
+  const parties = {
+    ...createLongestCase('fr').parties!,
+    tenantNames: Array(4).fill('Marie-Christine Wanner-Musterfrau'),
+    returnAddress: createParties().rentalAddress,
+  };
+  const content = buildContent(createSignedCase({ parties }), 'request');
+  expectPartnerLayout(await printLetter(page, content, largestScale), content);
+});
+
 test('the longest addresses that doesAddressFitWindow accepts are inside the window', async ({
   page,
 }) => {

@@ -53,5 +53,5 @@ const useStyles = createStylesHook((colors) => ({
     justifyContent: 'center',
     backgroundColor: colors.accentTint,
   },
-  text: { flex: 1 },
+  text: { flex: 1, minWidth: 0 },
 }));

@@ -16,7 +16,7 @@ export function useAuthorityAddressForm(
     rentCase,
     formName: `authorityAddress-${authority.id}`,
     defaultValues: createAddressValues(authority.address),
-    resolver: valibotResolver(recipientFormSchema, { abortPipeEarly: false }),
+    resolver: valibotResolver(recipientFormSchema),
   });
   return {
     ...useFormValues(form),

@@ -19,11 +19,7 @@ export function useFilingPartiesForm(rentCase: RentCase, filing: Filing, onSaved
     formName: 'filingParties',
     defaultValues: createFilingPartiesValues(filing),
     // The form holds the fields of both variants, and the schema reads those of the chosen one.
-    resolver: valibotResolver(schema, { abortPipeEarly: false }) as Resolver<
-      FilingPartiesValues,
-      unknown,
-      FilingParties
-    >,
+    resolver: valibotResolver(schema) as Resolver<FilingPartiesValues, unknown, FilingParties>,
   });
   return {
     ...useFormValues(form),

@@ -63,7 +63,7 @@ export const conciliation: Catalogue['conciliation'] = {
     free: 'Kostenlos, zuzüglich Porto',
     printText: 'Eine handschriftliche Unterschrift gilt bei jeder Behörde.',
     print: 'Drucken und unterschreiben',
-    word: 'Word herunterladen',
+    word: 'Word herunter\u00adladen',
     mailTitle: 'Wir versenden für Sie',
     mailPrice: '{{letterPrice}} + {{registeredPrice}} Einschreiben',
     mailText:
@@ -109,7 +109,7 @@ export const conciliation: Catalogue['conciliation'] = {
     landlord: 'Vermieterschaft',
     landlordHint: 'Gegenpartei ist die Vermieterschaft laut Mietvertrag, nicht die Verwaltung.',
     useManagerAddress: 'Adresse der Verwaltung verwenden (c/o)',
-    hasNonSigningTenant: 'Jemand aus dem Mietvertrag unterschreibt nicht',
+    hasNonSigningTenant: 'Jemand aus dem Mietvertrag unter\u00adschreibt nicht',
     nonSigningHint:
       'Alle Mietenden müssen beteiligt sein. Das Gesuch nennt diese Person als weitere Gegenpartei.',
     nonSigningTenant: 'Wer nicht unterschreibt',
@@ -121,8 +121,8 @@ export const conciliation: Catalogue['conciliation'] = {
       'Legen Sie jede Seite flach ins gute Licht. Briefe, die Senkli für Sie versandt hat, legen wir bei.',
     groups: {
       lease: 'Mietvertrag',
-      rentNotice: 'Letzte Mietzinsanpassung',
-      ownRequest: 'Ihr Herabsetzungsbegehren',
+      rentNotice: 'Letzte Mietzins\u00adanpassung',
+      ownRequest: 'Ihr Herabsetzungs\u00adbegehren',
       answer: 'Antwort der Vermieterschaft',
     },
     required: '1 bis {{maxCount}} Seiten',
@@ -156,7 +156,7 @@ export const conciliation: Catalogue['conciliation'] = {
     title: 'Drucken und unterschreiben',
     printStep: 'Drucken Sie alle {{pageCount}} Seiten. Sie ergeben {{setCount}} gleiche Exemplare.',
     copiesStep: 'Legen Sie jedem Exemplar eine Kopie bei: {{items}}.',
-    signStep: 'Seite 2 jedes Exemplars von Hand unterschreiben: {{names}}.',
+    signStep: 'Seite 2 jedes Exemplars von Hand unter\u00adschreiben: {{names}}.',
     postStep:
       'Senden Sie alle Exemplare in einem Couvert per Einschreiben. Bewahren Sie die Quittung auf.',
     print: 'Drucken',

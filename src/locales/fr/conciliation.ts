@@ -58,7 +58,7 @@ export const conciliation: Catalogue['conciliation'] = {
     ownRequest: 'une photo de votre demande',
   },
   routes: {
-    recommended: 'Recommandé',
+    recommended: 'Conseillé',
     printTitle: 'Vous la postez',
     free: 'Gratuit, hors frais de port',
     printText: 'Toutes les autorités acceptent une signature manuscrite.',
@@ -126,7 +126,7 @@ export const conciliation: Catalogue['conciliation'] = {
     },
     required: '1 à {{maxCount}} pages',
     optional: 'S’il y a lieu. Jusqu’à {{maxCount}} pages',
-    count: '{{pageCount}} sur {{maxCount}} pages au plus',
+    count: '{{pageCount}} sur un maximum de {{maxCount}} pages',
     camera: 'Appareil',
     library: 'Galerie',
     cameraDenied:

@@ -125,7 +125,7 @@ export const conciliation: Catalogue['conciliation'] = {
     },
     required: 'Da 1 a {{maxCount}} pagine',
     optional: 'Se disponibile. Fino a {{maxCount}} pagine',
-    count: '{{pageCount}} di al massimo {{maxCount}} pagine',
+    count: '{{pageCount}} su un massimo di {{maxCount}} pagine',
     camera: 'Fotocamera',
     library: 'Galleria',
     cameraDenied:

@@ -23,7 +23,7 @@ export interface ClaimTexts {
 }
 
 /** Chooses the first-person form that fits the number of signers. */
-export type SelectForm = (singular: string, plural: string) => string;
+type SelectForm = (singular: string, plural: string) => string;
 
 /** Every sentence of every letter in one language. All dates and amounts arrive formatted. */
 export interface LetterWording {

@@ -1,4 +1,3 @@
-import { strFromU8, unzipSync } from 'fflate';
 import {
   createClaim,
   createDeliveredCase,
@@ -6,39 +5,13 @@ import {
   createSignedCase,
   createSignedTerms,
 } from '../../../test/fixtures/caseFixtures';
-import {
-  createFilingCase,
-  createPartiesInTown,
-  createPhotos,
-  FILING_DATE,
-} from '../../../test/fixtures/conciliationFixtures';
+import { createFilingCase } from '../../../test/fixtures/conciliationFixtures';
+import { buildLetter, expectPhrases, readLetter } from '../../../test/fixtures/letterText';
 import { refusalReasons } from '../case/answerSchema';
 import { languages } from '../language';
 import { letterKinds } from '../prices';
-import { buildCaseLetter } from './buildCaseLetter';
-import { renderLetterDocx } from './renderLetterDocx';
-import { renderLetterHtml } from './renderLetterHtml';
 
 const manager = { ...createParties().landlord, name: 'Muster Verwaltung GmbH' };
-
-function buildLetter(rentCase, kind, options = {}) {
-  return buildCaseLetter({
-    rentCase,
-    kind,
-    letterDate: FILING_DATE,
-    isRegistered: true,
-    ...options,
-  });
-}
-
-function readLetter(rentCase, kind, options = {}) {
-  const [, body] = renderLetterHtml(buildLetter(rentCase, kind, options)).split('</head>');
-  return body.replace(/<[^>]+>/g, ' ').replace(/\s+/g, ' ');
-}
-
-function expectPhrases(text, phrases) {
-  expect(phrases.filter((phrase) => !text.includes(phrase))).toEqual([]);
-}
 
 describe('request', () => {
   test.each([
@@ -174,77 +147,6 @@ describe('document request', () => {
 
   test('mentions no answer if none came', () => {
     expect(readLetter(createDeliveredCase(), 'docRequest')).not.toContain('Ihre Antwort');
-  });
-});
-
-describe('conciliation request', () => {
-  test('states the parties, the relief, the dispute and the enclosures', () => {
-    const offer = { newRentCents: 212_000, startDate: '2027-07-01' };
-    const rentCase = createFilingCase(
-      { photos: [...createPhotos('answer', 1), ...createPhotos('lease', 1)] },
-      {
-        parties: createParties({ propertyManager: manager }),
-        answer: {
-          kind: 'partial',
-          receivedDate: '2027-02-01',
-          reason: 'none',
-          offer,
-          isOfferAccepted: false,
-        },
-      },
-    );
-    expectPhrases(readLetter(rentCase, 'conciliation'), [
-      'Telefon: 079 000 00 00',
-      '(Vermieterschaft) Muster Immobilien AG, Marktgasse 3, 9000 St. Gallen vertreten durch Muster Verwaltung GmbH',
-      'per 1. Mai 2027',
-      'auf CHF 2’060.75 herabzusetzen',
-      'zurückzuerstatten',
-      'vom 10. Januar 2027',
-      'am 1. Februar 2027 eingegangen',
-      'CHF 2’120.00 per 1. Juli 2027',
-      'Beilagen Mietvertrag Herabsetzungsbegehren vom 10. Januar 2027 Antwort der Vermieterschaft',
-    ]);
-  });
-
-  test('takes the authority’s language', () => {
-    const rentCase = createFilingCase({}, { parties: createPartiesInTown('1204', 'Genève') });
-    expect(buildLetter(rentCase, 'conciliation').language).toBe('fr');
-  });
-
-  test('names a co-tenant who will not sign as a respondent and not as sender', () => {
-    const address = { ...manager, name: 'Anna Muster' };
-    const rentCase = createFilingCase({ nonSigningTenant: { tenantIndex: 0, address } });
-    expect(buildLetter(rentCase, 'conciliation').senderAddress.name).toBe('Luca Muster');
-    expectPhrases(readLetter(rentCase, 'conciliation'), [
-      '(Mitmieterschaft) Anna Muster',
-      'Ich ersuche',
-    ]);
-  });
-
-  test('marks missing facts with placeholders', () => {
-    const parties = {
-      ...createPartiesInTown('6900', 'Lugano'),
-      landlord: null,
-      propertyManager: manager,
-    };
-    expectPhrases(readLetter(createDeliveredCase({ parties }), 'conciliation'), [
-      '[Schlichtungsbehörde]',
-      '[Name der Vermieterschaft]',
-      '[Telefonnummer]',
-    ]);
-  });
-
-  test('as a Word file has the same sentences, with names kept as text', async () => {
-    const parties = createParties({ tenantNames: ['Šarić <b> & Nguyễn'] });
-    const content = buildLetter(createFilingCase({}, { parties }), 'conciliation');
-    const xml = strFromU8(unzipSync(await renderLetterDocx(content))['word/document.xml']);
-    const sentences = content.pages.flat().flatMap((block) => block.text ?? block.items ?? []);
-    expectPhrases(xml, [
-      content.subject,
-      ...sentences,
-      ...content.enclosures.titles,
-      'Šarić &lt;b&gt; &amp; Nguyễn',
-    ]);
   });
 });
 

@@ -43,7 +43,7 @@ function createLongAddress(name: string) {
   };
 }
 
-export function selectAuthorityById(id: string, language: LetterLanguage) {
+function selectAuthorityById(id: string, language: LetterLanguage) {
   return { ...selectAuthority(findAuthorityById(id)!, language), language };
 }
 
