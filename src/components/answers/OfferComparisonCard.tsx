@@ -96,7 +96,7 @@ export function OfferComparisonCard({ claim, offer }: { claim: Claim; offer: Off
 
 const styles = StyleSheet.create({
   columns: { flexDirection: 'row', flexWrap: 'wrap' },
-  column: { flexGrow: 1 },
+  column: { flexGrow: 1, flexShrink: 1 },
   rent: { marginVertical: 4 },
   costRate: { paddingVertical: 12 },
 });

@@ -6,6 +6,7 @@ import type { CaseSummary } from '../../utils/progress/caseSummary';
 import { AppText } from '../ui/AppText';
 import { HeroCard } from '../ui/Card';
 import { ProgressBar } from './ProgressBar';
+import { statusAppearances } from './StatusBadge';
 import { useHeroContent } from './useHeroContent';
 
 /** Below this window width, a countdown in the `amount` size would wrap. */
@@ -19,6 +20,7 @@ export function CaseHero({ summary, today }: { summary: CaseSummary; today: IsoD
     summary,
     today,
   );
+  const { tone } = statusAppearances[summary.status];
   const captions = [dateText, amountText].filter(Boolean);
   return (
     <HeroCard>
@@ -29,7 +31,7 @@ export function CaseHero({ summary, today }: { summary: CaseSummary; today: IsoD
         <AppText
           variant={isFigure && width >= MIN_WIDTH_FOR_AMOUNT ? 'amount' : 'title'}
           role="heading"
-          color="heroAmount"
+          color={isFigure || tone === 'accent' ? 'heroAmount' : 'heroText'}
           style={styles.headline}
         >
           {headline}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { createStylesHook } from '../../theme/createStylesHook';
 import { radii, spacing } from '../../theme/metrics';
+import { useIsTextLarge } from '../../theme/useIsTextLarge';
 import { AppText } from '../ui/AppText';
 import { Badge } from '../ui/Badge';
 import { Icon } from '../ui/Icon';
@@ -32,6 +33,7 @@ export function FollowUpCard({
 }: FollowUpCardProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
   const recommendation = isRecommended && t('cases.followUp.recommended');
   return (
     <Touchable
@@ -42,7 +44,7 @@ export function FollowUpCard({
     >
       {recommendation ? <Badge label={recommendation} tone="accent" /> : null}
       <View style={styles.row}>
-        <IconTile icon={icon} tone={isDisabled ? 'neutral' : 'accent'} />
+        {!isTextLarge && <IconTile icon={icon} tone={isDisabled ? 'neutral' : 'accent'} />}
         <View style={styles.texts}>
           <AppText weight="semibold" color={isDisabled ? 'textSecondary' : 'text'}>
             {title}

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../../locales/useFormat';
+import { useIsTextLarge } from '../../theme/useIsTextLarge';
 import type { RentCase } from '../../utils/case/caseSchema';
 import type { IsoDate } from '../../utils/dates/isoDate';
 import { buildTimeline } from '../../utils/progress/timeline';
@@ -13,8 +14,10 @@ import { useTimelineTexts } from './useTimelineTexts';
 
 const reminderKinds: TimelineEventKind[] = ['day30Reminder', 'day60Reminder'];
 const problemKinds: TimelineEventKind[] = ['returned', 'failed', 'cancelled'];
-/** From this text scale on, the date moves above the title to leave it the width. */
-const STACKED_FONT_SCALE = 1.3;
+
+function getYear(date: IsoDate): string {
+  return date.slice(0, 4);
+}
 
 function getMarkerKind(event: TimelineEvent, isNext: boolean): MarkerKind {
   if (event.state === 'upcoming') return isNext ? 'next' : 'future';
@@ -49,7 +52,7 @@ export function Timeline({ rentCase, today, onTrackLetter }: TimelineProps) {
             key={index}
             event={event}
             {...getTexts(event)}
-            today={today}
+            isYearShown={getYear(event.date) !== getYear(events[index - 1]?.date ?? today)}
             marker={getMarkerKind(event, event === nextEvent)}
             connector={getConnectorKind(events[index + 1])}
             onTrackLetter={onTrackLetter}
@@ -60,7 +63,8 @@ export function Timeline({ rentCase, today, onTrackLetter }: TimelineProps) {
   );
 }
 
-interface TimelineRowProps extends Omit<TimelineProps, 'rentCase'> {
+interface TimelineRowProps extends Pick<TimelineProps, 'onTrackLetter'> {
+  isYearShown: boolean;
   event: TimelineEvent;
   title: string;
   caption?: string;
@@ -68,12 +72,19 @@ interface TimelineRowProps extends Omit<TimelineProps, 'rentCase'> {
   connector: ConnectorKind;
 }
 
-function TimelineRow({ event, title, caption, today, onTrackLetter, ...line }: TimelineRowProps) {
+function TimelineRow({
+  event,
+  title,
+  caption,
+  isYearShown,
+  onTrackLetter,
+  ...line
+}: TimelineRowProps) {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
-  const isStacked = useWindowDimensions().fontScale >= STACKED_FONT_SCALE;
+  // With large text, the date moves above the title to leave it the width.
+  const isStacked = useIsTextLarge();
   const isReminder = reminderKinds.includes(event.kind);
-  const isThisYear = event.date.slice(0, 4) === today.slice(0, 4);
   const trackingNumber = event.kind === 'handedOver' && event.letter?.order.trackingNumber;
   const date = (
     <AppText
@@ -82,7 +93,7 @@ function TimelineRow({ event, title, caption, today, onTrackLetter, ...line }: T
       color="textSecondary"
       style={!isStacked && styles.date}
     >
-      {formatDate(event.date, isThisYear ? 'short' : 'medium')}
+      {formatDate(event.date, isYearShown ? 'medium' : 'short')}
     </AppText>
   );
 
@@ -115,7 +126,7 @@ function TimelineRow({ event, title, caption, today, onTrackLetter, ...line }: T
           ) : null}
         </View>
         {trackingNumber ? (
-          <View style={styles.link}>
+          <View style={isStacked ? styles.spaced : styles.link}>
             <LinkButton
               role="link"
               variant="secondary"
@@ -131,7 +142,7 @@ function TimelineRow({ event, title, caption, today, onTrackLetter, ...line }: T
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 12 },
-  date: { width: 60, flexShrink: 0, marginRight: -4, paddingTop: 2 },
+  date: { width: 60, flexShrink: 0, marginRight: -4, paddingVertical: 2 },
   content: { flex: 1 },
   spaced: { paddingBottom: 12 },
   reminder: { paddingTop: 2 },

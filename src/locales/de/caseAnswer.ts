@@ -5,7 +5,7 @@ export const caseAnswer: Catalogue['cases']['answer'] = {
   title: 'Wie lautet die Antwort?',
   kinds: {
     accepted: {
-      label: 'Angenommen',
+      label: 'Angenom\u00admen',
       description: 'Der volle Betrag, ab dem verlangten Datum',
     },
     partial: {
@@ -34,7 +34,7 @@ export const caseAnswer: Catalogue['cases']['answer'] = {
     costs: {
       label: 'Höhere Kosten',
       explanation:
-        'Höhere Betriebs- und Unterhaltskosten dürfen verrechnet werden. Eine Pauschale steht in keinem Gesetz. Sie können also nach den tatsächlichen Zahlen fragen.',
+        'Höhere Betriebs- und Unterhalts\u00adkosten dürfen verrechnet werden. Eine Pauschale steht in keinem Gesetz. Sie können also nach den tatsächlichen Zahlen fragen.',
     },
     inflation: {
       label: 'Teuerung',
@@ -42,14 +42,14 @@ export const caseAnswer: Catalogue['cases']['answer'] = {
         'Nur 40\u00a0% der Teuerung seit der letzten Anpassung dürfen verrechnet werden, und Senkli zieht sie bereits ab. Fragen Sie, welche Indexstände verwendet wurden.',
     },
     reservation: {
-      label: 'Ein Mietzinsvorbehalt',
+      label: 'Ein Mietzins\u00advorbehalt',
       explanation:
-        'Ein Vorbehalt zählt nur, wenn ihn der Mietvertrag oder die letzte Mietzinsanzeige in Franken oder Prozent nennt. Prüfen Sie beides und bitten Sie um eine Kopie.',
+        'Ein Vorbehalt zählt nur, wenn ihn der Mietvertrag oder die letzte Mietzins\u00adanzeige in Franken oder Prozent nennt. Prüfen Sie beides und bitten Sie um eine Kopie.',
     },
     improvements: {
       label: 'Renovation oder Mehrwert',
       explanation:
-        'Es zählen nur wertvermehrende Arbeiten, nicht der übliche Unterhalt. Fragen Sie, was wann gemacht wurde und was es gekostet hat.',
+        'Es zählen nur wert\u00advermehrende Arbeiten, nicht der übliche Unterhalt. Fragen Sie, was wann gemacht wurde und was es gekostet hat.',
     },
     yield: {
       label: 'Zu tiefe Rendite',
@@ -91,7 +91,7 @@ export const caseAnswer: Catalogue['cases']['answer'] = {
       'Es ist unklar, ob das Franken oder Rappen sind. Schreiben Sie 2060 oder 2060.75.',
     rentTooLow:
       'Das ist zu tief für einen Mietzins. Geben Sie den ganzen neuen Mietzins ein, nicht die Senkung.',
-    rentTooHigh: 'Senkli rechnet mit Nettomietzinsen bis CHF\u00a020’000 pro Monat.',
+    rentTooHigh: 'Senkli rechnet mit Nettomiet\u00adzinsen bis CHF\u00a020’000 pro Monat.',
     rentNotLower:
       'Das liegt nicht unter Ihrem alten Mietzins. Lassen Sie die Nebenkosten weg, oder erfassen Sie eine Ablehnung.',
     rentAboveRequest:
@@ -110,12 +110,12 @@ export const caseAnswer: Catalogue['cases']['answer'] = {
     delay_one: 'Verlust durch {{count}} Monat späteren Beginn',
     delay_other: 'Verlust durch {{count}} Monate späteren Beginn',
     impliedCostRate:
-      'Das Angebot entspricht einer Kostensteigerung von {{offerRate}} pro Jahr. Ihr Anspruch rechnet mit {{claimRate}}.',
+      'Das Angebot entspricht einer Kosten\u00adsteigerung von {{offerRate}} pro Jahr. Ihr Anspruch rechnet mit {{claimRate}}.',
     claimMet:
       'Betrag und Datum erfüllen Ihren Anspruch. Prüfen Sie nur, ob der Brief einen neuen Vorbehalt enthält.',
     resetTitle: 'Eine kleine Senkung kann Sie den Rest kosten',
     resetText:
-      'Wenn Sie annehmen, kann Ihr Mietzins als an den aktuellen Referenzzinssatz angepasst gelten. Der Rest Ihres Anspruchs kann dann endgültig verloren sein.',
+      'Wenn Sie annehmen, kann Ihr Mietzins als an den aktuellen Referenz\u00adzinssatz angepasst gelten. Der Rest Ihres Anspruchs kann dann endgültig verloren sein.',
     nextStep:
       'Um den vollen Anspruch zu wahren, beantragen Sie die Schlichtung bis {{date}}. Sie ist kostenlos.',
     detailsMissing:

@@ -44,7 +44,7 @@ export const caseStatuses: Catalogue['cases']['statuses'] = {
     nextStep: 'Ihre Vermieterschaft ist am Zug.',
   },
   returnedUnknown: {
-    badge: 'Zurückgekommen',
+    badge: 'Zurück\u00adgekommen',
     nextStep: 'Sie sind am Zug: Prüfen Sie die Adresse.',
   },
   noAnswer: {
@@ -65,12 +65,12 @@ export const caseStatuses: Catalogue['cases']['statuses'] = {
   filingLate: {
     badge: 'Vielleicht noch rechtzeitig',
     nextStep:
-      'Das sichere Datum ist vorbei, die gesetzliche Frist kann aber einige Tage später enden. Drucken und unterschreiben Sie das Schlichtungsgesuch und geben Sie es heute auf.',
+      'Das sichere Datum ist vorbei, die gesetzliche Frist kann aber einige Tage später enden. Drucken und unterschreiben Sie das Schlichtungs\u00adgesuch und geben Sie es heute auf.',
   },
   filingMissed: {
     badge: 'Frist abgelaufen',
     nextStep:
-      'Nur dieses Begehren ist verfallen. Sie können auf den nächsten Kündigungstermin ein neues senden.',
+      'Nur dieses Begehren ist verfallen. Sie können auf den nächsten Kündigungs\u00adtermin ein neues senden.',
   },
   filingQueued: {
     badge: 'Gesuch im Druckauftrag',
@@ -91,7 +91,7 @@ export const caseStatuses: Catalogue['cases']['statuses'] = {
       'Erfassen Sie das Ergebnis. Lesen Sie auch das Schreiben der Behörde: Es kann eine kurze Frist setzen.',
   },
   accepted: {
-    badge: 'Angenommen',
+    badge: 'Angenom\u00admen',
     nextStep:
       'Bewahren Sie die Antwort beim Mietvertrag auf. Die nächste Prüfung geht von diesem Mietzins aus.',
   },
@@ -106,7 +106,7 @@ export const caseStatuses: Catalogue['cases']['statuses'] = {
       'Sie sind am Zug. Das Schreiben der Behörde nennt Ihre Möglichkeiten und eine kurze Frist. Lassen Sie sich sofort beraten, wenn Sie weitermachen wollen.',
   },
   withdrawn: {
-    badge: 'Zurückgezogen',
+    badge: 'Zurück\u00adgezogen',
     nextStep: 'Dieses Begehren ist beendet. Ihr Mietzins bleibt gleich.',
   },
   replaced: {

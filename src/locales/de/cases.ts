@@ -35,7 +35,7 @@ export const cases: Catalogue['cases'] = {
       checkOffer: 'Angebot prüfen',
       sendFollowUp: 'Nachfassen',
       prepareFiling: 'Drucken und unterschreiben',
-      recordHearing: 'Verhandlungsdatum erfassen',
+      recordHearing: 'Verhandlungs\u00addatum erfassen',
       recordOutcome: 'Verhandlung und Ergebnis',
       viewOutcome: 'Ergebnis ansehen',
       startNewRequest: 'Neues Begehren stellen',
@@ -51,8 +51,15 @@ export const cases: Catalogue['cases'] = {
     answerQuestion: 'Ist eine Antwort eingetroffen?',
     answerQuestionText: 'Eine Ablehnung oder eine teilweise Zusage verkürzt Ihre Frist.',
     followUpQuestion: 'Noch immer keine Antwort?',
-    followUpQuestionText: 'Ihr Erinnerungsbrief ist bereit, Sie müssen nichts eingeben.',
+    followUpQuestionText: 'Ihr Erinnerungs\u00adbrief ist bereit, Sie müssen nichts eingeben.',
     sendReminder: 'Erinnerung senden',
+    reminderRunning:
+      'Ihre Erinnerung bittet um eine Antwort bis {{date}}. So lange können Sie warten, Ihre eigene Frist läuft aber weiter.',
+    lease: {
+      netRent: 'Nettomietzins',
+      lastAdjustment: 'Zuletzt festgelegt',
+      baseRate: 'Zinssatz damals',
+    },
     earlierDeadline:
       'Ihr früheres Begehren kann noch gelten. Sein letzter Tag für die Schlichtung ist der {{date}}.',
     openEarlierCase: 'Früheren Fall öffnen',
@@ -97,7 +104,7 @@ export const cases: Catalogue['cases'] = {
         text: 'Sie brauchen keine Anwältin und keinen Anwalt, müssen aber persönlich erscheinen.',
       },
       retaliation: {
-        title: 'Schutz vor Rachekündigung',
+        title: 'Schutz vor Rache\u00adkündigung',
         text: 'Wird Ihnen wegen des Begehrens gekündigt, können Sie das innert 30 Tagen anfechten.',
       },
     },
@@ -120,7 +127,7 @@ export const cases: Catalogue['cases'] = {
   home: {
     emptyTitle: 'Zahlen Sie\nzu viel Miete?',
     emptyText:
-      'Sinkt der Referenzzinssatz, können Sie eine tiefere Miete verlangen. Prüfen Sie es in zwei Minuten.',
+      'Sinkt der Referenz\u00adzinssatz, können Sie eine tiefere Miete verlangen. Prüfen Sie es in zwei Minuten.',
     freeCheck: 'Kostenlose Prüfung',
     freeCheckText: 'Amtliche Zins- und Teuerungsdaten',
     weSend: 'Wir drucken und versenden',
@@ -131,7 +138,7 @@ export const cases: Catalogue['cases'] = {
     newCheck: 'Neue Prüfung',
     sources: 'Quellen',
     settings: 'Einstellungen',
-    rate: 'Referenzzinssatz {{rate}}',
+    rate: 'Referenz\u00adzinssatz {{rate}}',
     ratePublished: 'Publiziert am {{date}}',
     selfSent: 'Begehren schon selbst gesendet?',
     reminders: {
@@ -157,11 +164,11 @@ export const cases: Catalogue['cases'] = {
       paid: 'Signiert und bezahlt',
       handedOver: 'Der Post übergeben',
       delivered: 'Zugestellt',
-      returned: 'Zurückgekommen',
+      returned: 'Zurück\u00adgekommen',
       failed: 'Versand gescheitert',
       cancelled: 'Storniert',
-      day30Reminder: 'Hinweis am Tag 30',
-      day60Reminder: 'Hinweis am Tag 60',
+      day30Reminder: 'Hinweis am Tag\u00a030',
+      day60Reminder: 'Hinweis am Tag\u00a060',
       responseDeadline: 'Antwort fällig',
       filingDeadline: 'Letzter Tag für die Schlichtung',
       extensionRequested: 'Um mehr Zeit gebeten',
@@ -231,7 +238,7 @@ export const cases: Catalogue['cases'] = {
     registered: 'Einschreiben',
     ordinary: 'Normale Post',
     deliveredDate: 'Zugestellt am (freiwillig)',
-    deliveredDateHint: 'Die Sendungsverfolgung der Post zeigt dieses Datum.',
+    deliveredDateHint: 'Die Sendungs\u00adverfolgung der Post zeigt dieses Datum.',
     clearDeliveredDate: 'Zustelldatum entfernen',
     submit: 'Begehren verfolgen',
     errors: {

@@ -100,6 +100,9 @@ export const cases = {
     followUpQuestion: 'Still no answer?',
     followUpQuestionText: 'Your reminder letter is ready to send, with nothing to type.',
     sendReminder: 'Send the reminder',
+    reminderRunning:
+      'Your reminder asks for an answer by {{date}}. You can wait until then, but your own deadline keeps running.',
+    lease: { netRent: 'Net rent', lastAdjustment: 'Last set on', baseRate: 'Based on the rate' },
     earlierDeadline:
       'Your earlier request may still count. Its last day for conciliation is {{date}}.',
     openEarlierCase: 'Open the earlier case',

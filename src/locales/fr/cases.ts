@@ -53,6 +53,13 @@ export const cases: Catalogue['cases'] = {
     followUpQuestion: 'Toujours pas de réponse\u00a0?',
     followUpQuestionText: 'Votre lettre de rappel est prête, sans rien à saisir.',
     sendReminder: 'Envoyer le rappel',
+    reminderRunning:
+      'Votre rappel demande une réponse d’ici au {{date}}. Vous pouvez attendre jusque-là, mais votre propre délai continue de courir.',
+    lease: {
+      netRent: 'Loyer net',
+      lastAdjustment: 'Dernière fixation',
+      baseRate: 'Taux de base',
+    },
     earlierDeadline:
       'Votre demande précédente peut encore compter. Son dernier jour pour la conciliation est le {{date}}.',
     openEarlierCase: 'Ouvrir le dossier précédent',

@@ -53,6 +53,13 @@ export const cases: Catalogue['cases'] = {
     followUpQuestion: 'Ancora nessuna risposta?',
     followUpQuestionText: 'Il sollecito è pronto, senza nulla da digitare.',
     sendReminder: 'Invia il sollecito',
+    reminderRunning:
+      'Il sollecito fissa un ultimo termine: {{date}}. Può attendere fino ad allora, ma il Suo termine continua a decorrere.',
+    lease: {
+      netRent: 'Pigione netta',
+      lastAdjustment: 'Ultimo adeguamento',
+      baseRate: 'Tasso di base',
+    },
     earlierDeadline:
       'La richiesta precedente può ancora valere. Il suo ultimo giorno per la conciliazione: {{date}}.',
     openEarlierCase: 'Apri la pratica precedente',

@@ -2,10 +2,12 @@ import { AgreedRentCard } from '../../components/answers/AgreedRentCard';
 import { AnswerCard } from '../../components/answers/AnswerCard';
 import { AdviceCard } from '../../components/cases/AdviceCard';
 import { CaseHero } from '../../components/cases/CaseHero';
+import { LeaseCard } from '../../components/cases/LeaseCard';
 import { Timeline } from '../../components/cases/Timeline';
 import { useCaseTitle } from '../../components/cases/useCaseTitle';
 import { Header } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
+import { RowCard } from '../../components/ui/Card';
 import { useOpenUrl } from '../../hooks/app/useOpenUrl';
 import { useToday } from '../../hooks/app/useToday';
 import { useCaseSummary } from '../../hooks/cases/useCaseSummaries';
@@ -15,6 +17,7 @@ import { actionsByStatus } from '../../utils/progress/caseActions';
 import { getAdvice } from '../../utils/progress/caseAdvice';
 import { buildTrackingUrl } from '../../utils/progress/trackingUrl';
 import { NotificationBanner } from '../notifications/NotificationBanner';
+import { RateAlertRow } from '../notifications/RateAlertRow';
 import { LetterStatusCards } from '../send/LetterStatusCards';
 import { CaseActionButtons } from './CaseActionButtons';
 import { CaseDocuments } from './CaseDocuments';
@@ -29,6 +32,7 @@ function CaseDetailView({ navigation, rentCase }: CaseScreenProps<'CaseDetail'>)
   const openUrl = useOpenUrl();
   const actions = actionsByStatus[summary.status];
   const caseId = rentCase.id;
+  const isCheckOnly = summary.status === 'draft' || summary.status === 'noClaim';
 
   return (
     <Screen
@@ -42,6 +46,12 @@ function CaseDetailView({ navigation, rentCase }: CaseScreenProps<'CaseDetail'>)
       <LetterStatusCards rentCase={rentCase} />
       <CaseNotices rentCase={rentCase} />
       {summary.nextDeadline && <NotificationBanner />}
+      {summary.status === 'noClaim' && (
+        <RowCard>
+          <RateAlertRow />
+        </RowCard>
+      )}
+      {isCheckOnly && rentCase.lease && <LeaseCard lease={rentCase.lease} />}
       <AgreedRentCard rentCase={rentCase} today={today} />
       {rentCase.answer && (
         <AnswerCard

@@ -5,6 +5,7 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import MailCheck from 'lucide-react-native/icons/mail-check';
 import MailOpen from 'lucide-react-native/icons/mail-open';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Plus from 'lucide-react-native/icons/plus';
 import Scale from 'lucide-react-native/icons/scale';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
@@ -12,6 +13,7 @@ import { useTranslation } from 'react-i18next';
 import { useCaseTitle } from '../../components/cases/useCaseTitle';
 import { MenuSheet, type MenuItem } from '../../components/layout/MenuSheet';
 import { IconButton } from '../../components/ui/IconButton';
+import { useOpenWizard } from '../../hooks/wizard/useOpenWizard';
 import type { RootNavigation } from '../../navigation/Stack';
 import { getMenuActions, type MenuAction } from '../../utils/progress/caseActions';
 import type { CaseSummary } from '../../utils/progress/caseSummary';
@@ -22,6 +24,7 @@ import { CloseCaseSheet } from './CloseCaseSheet';
 export function CaseMenu({ summary }: { summary: CaseSummary }) {
   const { t } = useTranslation();
   const navigation = useNavigation<RootNavigation>();
+  const { startSuccessorCase } = useOpenWizard();
   const [openSheet, setOpenSheet] = useState<'menu' | 'close' | 'delete' | null>(null);
   const { rentCase } = summary;
   const title = useCaseTitle(rentCase);
@@ -38,6 +41,7 @@ export function CaseMenu({ summary }: { summary: CaseSummary }) {
       icon: MailCheck,
       onPress: () => navigation.navigate('SelfSentRequest', params),
     },
+    startNewRequest: { icon: Plus, onPress: () => void startSuccessorCase(rentCase.id) },
     editSelfSent: { icon: Pencil, onPress: () => navigation.navigate('SelfSentRequest', params) },
     openHelp: { icon: CircleQuestionMark, onPress: () => navigation.navigate('Help') },
     closeCase: { icon: Archive, onPress: () => setOpenSheet('close') },

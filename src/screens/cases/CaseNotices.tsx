@@ -11,7 +11,12 @@ import { useFormat } from '../../locales/useFormat';
 import type { RootNavigation } from '../../navigation/Stack';
 import { getCaseDeadlines, getOpenFilingDeadline } from '../../utils/case/caseDeadlines';
 import type { RentCase } from '../../utils/case/caseSchema';
-import { hasFollowUpDetails, recommendFollowUp } from '../../utils/progress/followUps';
+import { getCaseStatus } from '../../utils/progress/caseStatus';
+import {
+  findRunningReminderDate,
+  hasFollowUpDetails,
+  recommendFollowUp,
+} from '../../utils/progress/followUps';
 import { getDueReminder } from '../../utils/reminders/caseReminders';
 
 function ReminderNotice({ rentCase }: { rentCase: RentCase }) {
@@ -39,6 +44,22 @@ function ReminderNotice({ rentCase }: { rentCase: RentCase }) {
       title={t('cases.detail.followUpQuestion')}
       text={t('cases.detail.followUpQuestionText')}
       action={{ label: t('cases.detail.sendReminder'), onPress: () => openFollowUp('reminder') }}
+    />
+  );
+}
+
+function RunningReminderNotice({ rentCase }: { rentCase: RentCase }) {
+  const { t } = useTranslation();
+  const { formatDate } = useFormat();
+  const today = useToday();
+  const deadlines = getCaseDeadlines(rentCase);
+  const finalDate = deadlines && findRunningReminderDate({ rentCase, deadlines, today });
+  if (!finalDate || getCaseStatus(rentCase, today) !== 'noAnswer') return null;
+  return (
+    <Notice
+      tone="accent"
+      icon={Clock}
+      text={t('cases.detail.reminderRunning', { date: formatDate(finalDate, 'dayMonth') })}
     />
   );
 }
@@ -87,6 +108,7 @@ export function CaseNotices({ rentCase }: { rentCase: RentCase }) {
   return (
     <>
       <ReminderNotice rentCase={rentCase} />
+      <RunningReminderNotice rentCase={rentCase} />
       <ExtensionNotice rentCase={rentCase} />
       <EarlierDeadlineNotice rentCase={rentCase} />
     </>

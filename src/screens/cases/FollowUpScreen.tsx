@@ -16,8 +16,8 @@ import { withSentRequest, type SentRequestScreenProps } from '../../navigation/w
 import { getCaseStatus, type CaseStatus } from '../../utils/progress/caseStatus';
 import {
   findFollowUpObstacle,
-  followUpKinds,
   hasFollowUpDetails,
+  listFollowUps,
   recommendFollowUp,
 } from '../../utils/progress/followUps';
 import { CompleteDetailsNotice } from './CompleteDetailsNotice';
@@ -40,9 +40,6 @@ function FollowUpView({ navigation, rentCase, deadlines }: SentRequestScreenProp
   const status = getCaseStatus(rentCase, today);
   const recommendedKind = recommendFollowUp(context);
   const isFilingOpen = !findFollowUpObstacle('conciliation', context) && status !== 'filingLate';
-  const kinds = [...followUpKinds].sort(
-    (first, second) => Number(second === recommendedKind) - Number(first === recommendedKind),
-  );
 
   return (
     <Screen
@@ -69,13 +66,12 @@ function FollowUpView({ navigation, rentCase, deadlines }: SentRequestScreenProp
       {!hasFollowUpDetails(rentCase) && (
         <CompleteDetailsNotice caseId={rentCase.id} text={t('cases.followUp.detailsMissing')} />
       )}
-      {kinds.map((kind) => (
+      {listFollowUps(context).map(({ kind, ...state }) => (
         <FollowUpCard
           key={kind}
           icon={icons[kind]}
           {...getTexts(kind)}
-          isRecommended={kind === recommendedKind}
-          isDisabled={findFollowUpObstacle(kind, context) !== null}
+          {...state}
           onPress={() => openFollowUp(kind)}
         />
       ))}

@@ -1,4 +1,5 @@
 import { getCaseDeadlines, getOpenFilingDeadline } from '../case/caseDeadlines';
+import { findActiveLetter } from '../case/caseLetters';
 import type { CaseSummary, SummaryStatus } from './caseSummary';
 
 export type CaseAction =
@@ -28,7 +29,7 @@ export const actionsByStatus: Record<SummaryStatus, CaseAction[]> = {
   handedOver: ['recordAnswer', 'sendFollowUp'],
   awaitingResponse: ['recordAnswer', 'sendFollowUp'],
   returnedNotCollected: ['recordAnswer', 'sendFollowUp'],
-  returnedUnknown: ['startNewRequest', 'recordAnswer'],
+  returnedUnknown: ['startNewRequest', 'sendFollowUp'],
   noAnswer: ['sendFollowUp', 'recordAnswer'],
   partial: ['checkOffer', 'sendFollowUp'],
   refused: ['sendFollowUp'],
@@ -49,6 +50,7 @@ export const actionsByStatus: Record<SummaryStatus, CaseAction[]> = {
 export type MenuAction =
   | 'recordAnswer'
   | 'recordFiling'
+  | 'startNewRequest'
   | 'recordSelfSent'
   | 'editSelfSent'
   | 'openHelp'
@@ -59,9 +61,11 @@ export type MenuAction =
 export function getMenuActions({ rentCase, status }: CaseSummary): MenuAction[] {
   const isOpenRequest = getCaseDeadlines(rentCase) !== null && status !== 'closed';
   const hasAnswerButton = actionsByStatus[status].includes('recordAnswer');
+  const isReturned = findActiveLetter(rentCase, 'request')?.order.mailingStatus === 'returned';
   const actions: (MenuAction | false)[] = [
     isOpenRequest && !rentCase.answer && !hasAnswerButton && status !== 'queued' && 'recordAnswer',
     getOpenFilingDeadline(rentCase) !== null && status !== 'queued' && 'recordFiling',
+    isReturned && (status === 'returnedNotCollected' || status === 'noAnswer') && 'startNewRequest',
     (status === 'failed' || status === 'cancelled') && 'recordSelfSent',
     rentCase.selfSentRequest !== null && 'editSelfSent',
     'openHelp',

@@ -53,12 +53,22 @@ export function findFollowUpObstacle(
   return calculateReminderFinalDate(deadlines, today) ? null : 'tooLate';
 }
 
-function selectAfterSilence({ rentCase, deadlines, today }: FollowUpContext): FollowUpKind | null {
-  if (countDays(deadlines.sentDate, today) < RESPONSE_DAY_COUNT) return null;
+/** Returns the last date that the newest reminder gave the landlord, until it has passed. */
+export function findRunningReminderDate({
+  rentCase,
+  deadlines,
+  today,
+}: FollowUpContext): IsoDate | null {
   const reminder = findActiveLetter(rentCase, 'reminder');
-  if (!reminder) return 'reminder';
-  const finalDate = calculateReminderFinalDate(deadlines, reminder.letterDate);
-  return finalDate && today <= finalDate ? null : 'conciliation';
+  const finalDate = reminder && calculateReminderFinalDate(deadlines, reminder.letterDate);
+  return finalDate && today <= finalDate ? finalDate : null;
+}
+
+function selectAfterSilence(context: FollowUpContext): FollowUpKind | null {
+  const { rentCase, deadlines, today } = context;
+  if (countDays(deadlines.sentDate, today) < RESPONSE_DAY_COUNT) return null;
+  if (!findActiveLetter(rentCase, 'reminder')) return 'reminder';
+  return findRunningReminderDate(context) ? null : 'conciliation';
 }
 
 function selectFollowUp(context: FollowUpContext): FollowUpKind | null {
@@ -73,6 +83,22 @@ function selectFollowUp(context: FollowUpContext): FollowUpKind | null {
 export function recommendFollowUp(context: FollowUpContext): FollowUpKind | null {
   const kind = selectFollowUp(context);
   return kind && !findFollowUpObstacle(kind, context) ? kind : null;
+}
+
+/** Returns all kinds for the picker: the recommended one first, the unavailable ones last. */
+export function listFollowUps(context: FollowUpContext) {
+  const recommendedKind = recommendFollowUp(context);
+  return followUpKinds
+    .map((kind) => ({
+      kind,
+      isRecommended: kind === recommendedKind,
+      isDisabled: findFollowUpObstacle(kind, context) !== null,
+    }))
+    .sort(
+      (first, second) =>
+        Number(second.isRecommended) - Number(first.isRecommended) ||
+        Number(first.isDisabled) - Number(second.isDisabled),
+    );
 }
 
 /** False for a self-sent case until the wizard has its lease, parties and every signature. */

@@ -1,6 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createDeliveredCase, createSignedCase } from '../../fixtures/caseFixtures';
-import { createReturnedCase, statusCases } from '../../fixtures/statusCases';
+import {
+  addLetter,
+  createFollowUp,
+  createReturnedCase,
+  statusCases,
+} from '../../fixtures/statusCases';
 import { getCurrentRouteName, readStoredCases } from '../support/renderApp';
 import { fillField, openCase, pressButton, selectMenuItem, selectRadio } from './support';
 
@@ -40,7 +45,7 @@ test.each([
   ['draft', 'CHF 89.25', 'Continue', 'Preview'],
   ['failed', 'View PDF · not sent', 'Send again', 'Preview'],
   ['returnedWrongAddress', 'Wrong address', 'Start a new request', 'Lease'],
-  ['returnedUnknown', 'By 12 Mar 2027', 'Landlord answered', 'Answer'],
+  ['returnedUnknown', 'By 12 Mar 2027', 'Start a new request', 'Lease'],
   ['queued', 'Our postal partner acts next.', /^Reduction request, View PDF/, 'LetterPdf'],
   ['noAnswer', '21 days left', 'Send follow-up', 'FollowUp'],
   ['partial', 'By 19 Feb 2027', 'Check the offer', 'Offer'],
@@ -61,6 +66,12 @@ test.each([
 test('asks on day 14 whether an answer came', async () => {
   await openCase('2027-01-25', createDeliveredCase());
   expect(screen.getByText('Has an answer arrived?')).toBeOnTheScreen();
+});
+
+test('names the date that a reminder gave the landlord', async () => {
+  const reminder = createFollowUp('reminder', '2027-02-10');
+  await openCase('2027-02-12', addLetter(createDeliveredCase(), reminder));
+  expect(screen.getByText(/asks for an answer by 25 February/)).toBeOnTheScreen();
 });
 
 test('closing warns of the filing deadline, and reopening restores it', async () => {
