@@ -56,9 +56,9 @@ export async function restartApp(platform: FakePlatform, now?: string) {
   await renderApp({ platform, now });
 }
 
-/** Lets the promises of the fakes, and the renders that they cause, finish. */
+/** Lets the promises of the fakes, their renders and the 50 ms batching of `FlatList` finish. */
 export async function flushEffects() {
-  await act(() => new Promise((resolve) => setTimeout(resolve, 20)));
+  await act(() => new Promise((resolve) => setTimeout(resolve, 60)));
 }
 
 export async function openScreen<Name extends keyof RootParamList>(

@@ -25,3 +25,9 @@ jest.mock('react-native/Libraries/Modal/Modal', () => ({
 jest.mock('../../../src/data/bundledOfficialData', () => ({
   bundledOfficialData: require('../../fixtures/officialDataFixture').officialDataFixture,
 }));
+
+// Figures show their final value at once instead of counting up.
+jest.mock('react-native-reanimated', () => ({
+  ...require('react-native-reanimated/mock'),
+  useReducedMotion: () => true,
+}));
