@@ -175,6 +175,13 @@ defineScenes([
     ...pressButton('conciliation.posted.action'),
   }),
   createScene('print-pdf', 'ConciliationPdf', completeCase),
+  createScene('print-translation', 'ConciliationPdf', createCaseInTown('6535', 'Roveredo'), {
+    // The letter is in Italian, so the Italian interface has no translation to open.
+    interact: async (page) => {
+      await page.getByRole('heading').last().waitFor();
+      for (const tab of await page.getByRole('radio').all()) await tab.click();
+    },
+  }),
   createScene('progress-posted', 'ConciliationProgress', postedCase),
   createScene('progress-mailed', 'ConciliationProgress', {
     ...addFilingLetter({ ...deliveredOrderState, sentDate: FILING_DATE }),
