@@ -140,7 +140,7 @@ describe('offline', () => {
     platform.setOnline(true);
 
     await openScreen('Settings');
-    fireEvent(screen.getByRole('switch', { name: 'Rate alert' }), 'valueChange', true);
+    fireEvent(screen.getByLabelText('Rate alert'), 'valueChange', true);
     await flushEffects();
 
     expect(getCalls(platform, 'updateInstallation').at(-1).installToken).not.toBe(installToken);
