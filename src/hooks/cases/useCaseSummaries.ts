@@ -6,9 +6,8 @@ import { useCases } from '../app/useCases';
 import { useToday } from '../app/useToday';
 import { useOfficialData } from '../officialData/useOfficialData';
 
-/** Returns the cases that Home lists, most urgent first. */
-export function useCaseSummaries(): CaseSummary[] {
-  const cases = useCases();
+/** Returns the summaries of `cases`, most urgent first. */
+export function useCaseSummaries(cases: RentCase[]): CaseSummary[] {
   const officialData = useOfficialData();
   const today = useToday();
   return useMemo(
@@ -17,13 +16,9 @@ export function useCaseSummaries(): CaseSummary[] {
   );
 }
 
-export function useSuccessorCase({ id }: RentCase): RentCase | undefined {
-  return useCases().find(({ previousCaseId }) => previousCaseId === id);
-}
-
 export function useCaseSummary(rentCase: RentCase): CaseSummary {
   const officialData = useOfficialData();
   const today = useToday();
-  const hasSuccessor = useSuccessorCase(rentCase) !== undefined;
+  const hasSuccessor = useCases().some(({ previousCaseId }) => previousCaseId === rentCase.id);
   return summarizeCase(rentCase, { officialData, today, hasSuccessor });
 }

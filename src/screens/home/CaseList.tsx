@@ -16,6 +16,7 @@ import { useFormat } from '../../locales/useFormat';
 import type { RootNavigation } from '../../navigation/Stack';
 import { spacing } from '../../theme/metrics';
 import { useColors } from '../../theme/useColors';
+import type { RentCase } from '../../utils/case/caseSchema';
 import { formatRate } from '../../utils/format/formatNumbers';
 import { getLatestRate } from '../../utils/officialData/rateHistory';
 import type { CaseSummary } from '../../utils/progress/caseSummary';
@@ -75,10 +76,10 @@ function ListFooter() {
   );
 }
 
-export function CaseList() {
+export function CaseList({ cases }: { cases: RentCase[] }) {
   const { t } = useTranslation();
   const colors = useColors();
-  const summaries = useCaseSummaries();
+  const summaries = useCaseSummaries(cases);
   const { startCheck } = useOpenWizard();
   const { isRefreshing, onRefresh } = usePullToRefresh();
   return (
