@@ -1,8 +1,10 @@
 import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import * as v from 'valibot';
 import { useFormat } from '../../locales/useFormat';
 import type { RentCase } from '../../utils/case/caseSchema';
+import { defaultLeaseTerms } from '../../utils/claim/leasePrefill';
 import { formatCompactChf } from '../../utils/format/formatNumbers';
 import { getNewestCpiMonth } from '../../utils/officialData/cpiSeries';
 import {
@@ -25,17 +27,13 @@ export function useLeaseForm(rentCase: RentCase, ensureStored: () => Promise<boo
   const { t } = useTranslation();
   const { formatDate, formatMonth } = useFormat();
   const basis = useClaimBasis(rentCase);
-  const { lease } = rentCase;
-  const resolver = useMemo(
-    () => valibotResolver(createLeaseFormSchema(lease, basis)),
-    [lease, basis],
-  );
-  const [defaultValues] = useState(() => createLeaseValues(lease, basis.officialData));
+  const schema = useMemo(() => createLeaseFormSchema(basis), [basis]);
+  const [defaultValues] = useState(() => createLeaseValues(rentCase.lease, basis.officialData));
   const { form, saveSubmission } = useDraftForm({
     rentCase,
     formName: formNames.lease,
     defaultValues,
-    resolver,
+    resolver: valibotResolver(schema),
   });
   const { values, changeValues, submitCount } = useFormValues(form);
   const changeStoredValues = useCallback(
@@ -71,16 +69,24 @@ export function useLeaseForm(rentCase: RentCase, ensureStored: () => Promise<boo
     noticeDate: translateError('noticeDate'),
   };
 
+  async function submitLease(onSaved: () => void) {
+    // `handleSubmit` renders the form twice, which would delay the result, so only errors use it.
+    const parsed = v.safeParse(schema, form.getValues());
+    if (!parsed.success) return form.handleSubmit(() => {})();
+    if (!(await ensureStored())) return;
+    const isSaved = await saveSubmission((storedCase) => ({
+      ...storedCase,
+      lease: { ...defaultLeaseTerms, ...storedCase.lease, ...parsed.output },
+    }));
+    if (isSaved) onSaved();
+  }
+
   return {
     basis,
     values: { ...values, ...applyPrefill(values, basis.officialData) },
     errors,
     submitCount,
     changeValues: changeStoredValues,
-    submitLease: (onSaved: () => void) =>
-      form.handleSubmit(async (newLease) => {
-        if (!(await ensureStored())) return;
-        if (await saveSubmission((storedCase) => ({ ...storedCase, lease: newLease }))) onSaved();
-      })(),
+    submitLease,
   };
 }

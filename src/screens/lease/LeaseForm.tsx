@@ -1,5 +1,5 @@
 import CircleHelp from 'lucide-react-native/icons/circle-question-mark';
-import { useCallback, useRef } from 'react';
+import { memo, useCallback, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View, type TextInput } from 'react-native';
 import { DateField } from '../../components/form/DateField';
@@ -14,6 +14,7 @@ import { NoticeDateField } from '../../components/lease/NoticeDateField';
 import { Button } from '../../components/ui/Button';
 import { LinkButton } from '../../components/ui/LinkButton';
 import { useLeaseForm } from '../../hooks/wizard/useLeaseForm';
+import { navigationRef } from '../../navigation/Stack';
 import { getWizardHeaderProps, openWizardStep } from '../../navigation/wizardNavigation';
 import type { RentCase } from '../../utils/case/caseSchema';
 import { hasInitialTerm } from '../../utils/case/leaseSchema';
@@ -23,10 +24,9 @@ import { getMaxAdjustmentDate, MIN_LEASE_DATE } from '../../utils/wizard/leaseFo
 interface LeaseFormProps {
   rentCase: RentCase;
   ensureStored: () => Promise<boolean>;
-  onOpenHelp: () => void;
 }
 
-export function LeaseForm({ rentCase, ensureStored, onOpenHelp }: LeaseFormProps) {
+export const LeaseForm = memo(function LeaseForm({ rentCase, ensureStored }: LeaseFormProps) {
   const { t } = useTranslation();
   const scrollViewRef = useRef<ScreenScrollView>(null);
   const rentInputRef = useRef<TextInput>(null);
@@ -102,7 +102,11 @@ export function LeaseForm({ rentCase, ensureStored, onOpenHelp }: LeaseFormProps
         onChange={changeCpiMonth}
       />
       <View style={styles.helpLink}>
-        <LinkButton icon={CircleHelp} label={t('wizard.lease.help')} onPress={onOpenHelp} />
+        <LinkButton
+          icon={CircleHelp}
+          label={t('wizard.lease.help')}
+          onPress={() => navigationRef.navigate('LeaseHelp')}
+        />
       </View>
       <LeaseTypeField
         value={values.leaseType}
@@ -129,6 +133,6 @@ export function LeaseForm({ rentCase, ensureStored, onOpenHelp }: LeaseFormProps
       )}
     </Screen>
   );
-}
+});
 
 const styles = StyleSheet.create({ helpLink: { marginVertical: -8 } });

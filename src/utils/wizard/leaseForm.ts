@@ -2,7 +2,6 @@ import * as v from 'valibot';
 import { hasInitialTerm, leaseTypes, type Lease, type LeaseType } from '../case/leaseSchema';
 import type { ClaimBasis } from '../claim/calculateCaseClaim';
 import {
-  defaultLeaseTerms,
   getPrefillDate,
   MAX_ANNOUNCEMENT_MONTH_COUNT,
   prefillCpiMonth,
@@ -88,9 +87,8 @@ export function applyPrefill(values: LeaseFormValues, { rateHistory, cpiSeries }
   };
 }
 
-/** Its output is the new lease, which keeps the terms that were edited on the result. */
-export function createLeaseFormSchema(storedLease: Lease | null, basis: ClaimBasis) {
-  const { officialData, today } = basis;
+/** Its output is the lease without the terms that are edited on the result. */
+export function createLeaseFormSchema({ officialData, today }: ClaimBasis) {
   const dateSchema = v.pipe(v.string('dateMissing'), v.minValue(MIN_LEASE_DATE, 'dateTooEarly'));
   const schema = v.pipe(
     v.custom<LeaseFormValues>(() => true),
@@ -128,8 +126,7 @@ export function createLeaseFormSchema(storedLease: Lease | null, basis: ClaimBas
       ),
       ['noticeDate'],
     ),
-    v.transform(({ netRent, baseRate, chosenRate, firstTerminationDate, ...values }): Lease => ({
-      ...(storedLease ?? defaultLeaseTerms),
+    v.transform(({ netRent, baseRate, chosenRate, firstTerminationDate, ...values }) => ({
       ...values,
       netRentCents: netRent,
       baseRateBasisPoints: baseRate,
