@@ -8,22 +8,22 @@ export const help: Catalogue['settings']['help'] = {
     eviction: {
       question: 'Kann mir deswegen gekündigt werden?',
       answer:
-        'Das Gesetz schützt Sie vor einer Kündigung, die erfolgt, weil Sie nach Treu und Glauben eine tiefere Miete verlangen. Erhalten Sie trotzdem eine, müssen Sie sie innert 30 Tagen bei der Schlichtungsbehörde anfechten. Sonst gilt sie.',
+        'Das Gesetz schützt Sie vor einer Kündigung, die erfolgt, weil Sie nach Treu und Glauben eine tiefere Miete verlangen. Erhalten Sie trotzdem eine, müssen Sie sie innert 30 Tagen bei der Schlichtungs\u00adbehörde anfechten. Sonst gilt sie.',
     },
     retroactive: {
       question: 'Gilt die Senkung rückwirkend?',
       answer:
-        'Nein. Sie gilt ab dem nächstmöglichen Kündigungstermin, und Ihr Brief muss vor Beginn der Kündigungsfrist ankommen. Die Monate davor erstattet niemand. Es lohnt sich also, früh zu schreiben.',
+        'Nein. Sie gilt ab dem nächst\u00admöglichen Kündigungs\u00adtermin, und Ihr Brief muss vor Beginn der Kündigungs\u00adfrist ankommen. Die Monate davor erstattet niemand. Es lohnt sich also, früh zu schreiben.',
     },
     keepPaying: {
       question: 'Zahle ich die alte Miete weiter?',
       answer:
-        'Ja, in voller Höhe, bis die Senkung vereinbart oder entschieden ist. Wer die Miete selbst kürzt, riskiert die Kündigung wegen Zahlungsverzugs. Was Sie ab dem vereinbarten Datum zu viel bezahlt haben, können Sie zurückfordern.',
+        'Ja, in voller Höhe, bis die Senkung vereinbart oder entschieden ist. Wer die Miete selbst kürzt, riskiert die Kündigung wegen Zahlungs\u00adverzugs. Was Sie ab dem vereinbarten Datum zu viel bezahlt haben, können Sie zurückfordern.',
     },
     policyRate: {
       question: 'Referenzzins oder Leitzins?',
       answer:
-        'Für Ihre Miete zählt nur der Referenzzinssatz. Das Bundesamt für Wohnungswesen veröffentlicht ihn viermal im Jahr, gestützt auf den Durchschnitt aller Hypotheken. Senkt die Nationalbank den Leitzins, gibt das allein noch keinen Anspruch.',
+        'Für Ihre Miete zählt nur der Referenz\u00adzinssatz. Das Bundesamt für Wohnungs\u00adwesen veröffentlicht ihn viermal im Jahr, gestützt auf den Durchschnitt aller Hypotheken. Senkt die Nationalbank den Leitzins, gibt das allein noch keinen Anspruch.',
     },
     coTenant: {
       question: 'Was, wenn jemand ausgezogen ist?',
@@ -33,12 +33,12 @@ export const help: Catalogue['settings']['help'] = {
     refusal: {
       question: 'Was, wenn eine Absage oder keine Antwort kommt?',
       answer:
-        'Die Vermieterschaft hat 30 Tage Zeit für die Antwort. Nach einer Absage, einem Teilangebot oder Schweigen haben Sie 30 Tage Zeit für ein Schlichtungsgesuch. Das Verfahren ist kostenlos. Ihr Fall zeigt den letzten Tag.',
+        'Die Vermieterschaft hat 30 Tage Zeit für die Antwort. Nach einer Absage, einem Teilangebot oder Schweigen haben Sie 30 Tage Zeit für ein Schlichtungs\u00adgesuch. Das Verfahren ist kostenlos. Ihr Fall zeigt den letzten Tag.',
     },
     newPhone: {
       question: 'Was passiert bei einem neuen Telefon?',
       answer:
-        'Ihre Fälle liegen nur auf diesem Telefon und lassen sich aus keinem Backup wiederherstellen. Exportieren Sie Ihre Daten in den Einstellungen, um die Briefe zu behalten. Auf dem neuen Telefon können Sie ein bereits versandtes Begehren erfassen und seine Fristen verfolgen.',
+        'Ihre Fälle liegen nur auf diesem Telefon und lassen sich aus keinem Backup wieder\u00adherstellen. Exportieren Sie Ihre Daten in den Einstellungen, um die Briefe zu behalten. Auf dem neuen Telefon können Sie ein bereits versandtes Begehren erfassen und seine Fristen verfolgen.',
     },
   },
 };

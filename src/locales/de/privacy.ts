@@ -23,7 +23,7 @@ export const privacy: Catalogue['settings']['privacy'] = {
     },
     order: {
       title: 'Um Ihren Auftrag zu verfolgen',
-      data: 'Briefart, Preis, Sprache, Status, Daten und Sendungsnummer, unter einer codierten Form der App-Kennung. Ihre monatliche Ersparnis bestimmt den Preis und wird nicht gespeichert.',
+      data: 'Briefart, Preis, Sprache, Status, Daten und Sendungs\u00adnummer, unter einer codierten Form der App-Kennung. Ihre monatliche Ersparnis bestimmt den Preis und wird nicht gespeichert.',
       recipient: 'An unseren Server.',
       retention:
         '{{paidOrder}} Tage nach Abschluss des Auftrags, {{unpaidOrder}} Tage bei einem unbezahlten. Die blosse Auftragsnummer bleibt {{liveOrderReference}} Tage.',
@@ -34,7 +34,7 @@ export const privacy: Catalogue['settings']['privacy'] = {
       recipient:
         'An den Zahlungsdienst Stripe, der Daten auch im Ausland bearbeitet, unter anderem in den USA. Wir sehen dort die Zahlung und Ihre E-Mail-Adresse, nie die ganze Kartennummer.',
       retention:
-        'Buchungsbelege sind zehn Jahre aufzubewahren. Für das, was Stripe speichert, gilt dessen eigene Datenschutzerklärung.',
+        'Buchungsbelege sind zehn Jahre aufzubewahren. Für das, was Stripe speichert, gilt dessen eigene Datenschutz\u00aderklärung.',
     },
     push: {
       title: 'Bei Zinsalarm oder Meldungen zum Brief',
@@ -47,7 +47,7 @@ export const privacy: Catalogue['settings']['privacy'] = {
   },
   rights: {
     title: 'Ihre Rechte',
-    text: 'Die Daten auf diesem Telefon exportieren oder löschen Sie in den Einstellungen. Für alles andere können Sie bei uns Auskunft, Berichtigung oder Löschung verlangen. Nennen Sie dazu die Referenz Ihres Auftrags. Sie können sich auch an den Eidgenössischen Datenschutz- und Öffentlichkeitsbeauftragten wenden.',
+    text: 'Die Daten auf diesem Telefon exportieren oder löschen Sie in den Einstellungen. Für alles andere können Sie bei uns Auskunft, Berichtigung oder Löschung verlangen. Nennen Sie dazu die Referenz Ihres Auftrags. Sie können sich auch an den Eidgenössischen Datenschutz- und Öffentlichkeits\u00adbeauftragten wenden.',
   },
   operator: 'Verantwortlich für Ihre Daten',
 };

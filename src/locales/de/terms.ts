@@ -10,7 +10,7 @@ export const terms: Catalogue['settings']['terms'] = {
     },
     advice: {
       title: 'Keine Rechtsberatung',
-      text: 'Das Ergebnis ist eine Berechnung, kein Versprechen. Die Vermieterschaft kann Einwände erheben, die Senkli nicht kennt. Rat zu Ihrem Fall erhalten Sie bei der Schlichtungsbehörde oder einem Mieterverband.',
+      text: 'Das Ergebnis ist eine Berechnung, kein Versprechen. Die Vermieterschaft kann Einwände erheben, die Senkli nicht kennt. Rat zu Ihrem Fall erhalten Sie bei der Schlichtungs\u00adbehörde oder einem Mieterverband.',
     },
     prices: {
       title: 'Preise',

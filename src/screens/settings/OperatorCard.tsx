@@ -1,23 +1,15 @@
 import Building from 'lucide-react-native/icons/building';
-import { View } from 'react-native';
-import { TopicCard } from '../../components/settings/TopicCard';
-import { AppText } from '../../components/ui/AppText';
-import { LinkButton } from '../../components/ui/LinkButton';
-import { useContactOperator } from '../../hooks/settings/useContactOperator';
+import { RowCard } from '../../components/ui/Card';
+import { ListRow } from '../../components/ui/ListRow';
 import { useReleaseInfo } from '../../hooks/settings/useReleaseInfo';
+import { ContactRow } from './ContactRow';
 
 export function OperatorCard({ title }: { title: string }) {
-  const { operatorName, operatorAddress, operatorEmail } = useReleaseInfo();
-  const contactOperator = useContactOperator();
+  const { operatorName, operatorAddress } = useReleaseInfo();
   return (
-    <TopicCard icon={Building} title={title}>
-      <View>
-        <AppText selectable>{operatorName}</AppText>
-        <AppText selectable color="textSecondary">
-          {operatorAddress}
-        </AppText>
-        <LinkButton role="link" label={operatorEmail} onPress={contactOperator} />
-      </View>
-    </TopicCard>
+    <RowCard>
+      <ListRow icon={Building} title={title} subtitle={`${operatorName}\n${operatorAddress}`} />
+      <ContactRow />
+    </RowCard>
   );
 }
