@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../../locales/useFormat';
+import { minHeights } from '../../theme/metrics';
 import { useIsTextLarge } from '../../theme/useIsTextLarge';
 import type { RentCase } from '../../utils/case/caseSchema';
 import type { IsoDate } from '../../utils/dates/isoDate';
@@ -8,7 +9,7 @@ import { buildTimeline } from '../../utils/progress/timeline';
 import type { TimelineEvent, TimelineEventKind } from '../../utils/progress/timelineEvent';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
-import { LinkButton } from '../ui/LinkButton';
+import { Touchable } from '../ui/Touchable';
 import { TimelineMarker, type ConnectorKind, type MarkerKind } from './TimelineMarker';
 import { useTimelineTexts } from './useTimelineTexts';
 
@@ -119,21 +120,22 @@ function TimelineRow({
               {caption}
             </AppText>
           ) : null}
-          {trackingNumber ? (
-            <AppText variant="secondary" color="textSecondary" selectable>
-              {trackingNumber}
-            </AppText>
-          ) : null}
         </View>
         {trackingNumber ? (
-          <View style={isStacked ? styles.spaced : styles.link}>
-            <LinkButton
-              role="link"
-              variant="secondary"
-              label={t('cases.timeline.track')}
-              onPress={() => onTrackLetter(trackingNumber)}
-            />
-          </View>
+          <Touchable
+            role="link"
+            label={t('cases.timeline.track')}
+            accessibilityHint={trackingNumber}
+            onPress={() => onTrackLetter(trackingNumber)}
+            style={styles.link}
+          >
+            <AppText variant="secondary" weight="semibold" color="accent">
+              {t('cases.timeline.track')}
+            </AppText>
+            <AppText variant="caption" color="textSecondary">
+              {trackingNumber}
+            </AppText>
+          </Touchable>
         ) : null}
       </View>
     </View>
@@ -146,6 +148,5 @@ const styles = StyleSheet.create({
   content: { flex: 1 },
   spaced: { paddingBottom: 12 },
   reminder: { paddingTop: 2 },
-  // The link's touch target overlaps the text above, which is not pressable.
-  link: { marginTop: -12 },
+  link: { minHeight: minHeights.touchTarget, gap: 2, paddingBottom: 12 },
 });

@@ -1,7 +1,14 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { createDeliveredCase } from '../../fixtures/caseFixtures';
 import { partialAnswer, refusal } from '../../fixtures/statusCases';
-import { getCurrentRouteName, openScreen, readStoredCases, restartApp } from '../support/renderApp';
+import { createGrantedPlatform } from '../notifications/support';
+import {
+  getCurrentRouteName,
+  openScreen,
+  readStoredCases,
+  renderApp,
+  restartApp,
+} from '../support/renderApp';
 import { fillField, openCase, pressButton, selectRadio } from './support';
 
 const TODAY = '2027-01-24';
@@ -27,6 +34,19 @@ test('an acceptance shows the new rent and when to change the standing order', a
   expect(screen.getByText(/from the payment due for 1 May 2027/)).toBeOnTheScreen();
   expect(screen.getByText('Saved so far')).toBeOnTheScreen();
   expect((await readStoredCases(platform))[0].formDrafts).toEqual({});
+});
+
+test('an acceptance stops every reminder', async () => {
+  const platform = createGrantedPlatform();
+  await renderApp({ platform, cases: [createDeliveredCase()], now: TODAY });
+  await waitFor(() => expect(platform.pushChannel.getScheduledNotifications()).not.toEqual([]));
+  await openScreen('Answer', { caseId: 'case-1' });
+  await selectRadio('Accepted');
+  await fillField('When did it arrive?', '2027-01-20');
+
+  await pressButton('Save answer');
+
+  await waitFor(() => expect(platform.pushChannel.getScheduledNotifications()).toEqual([]));
 });
 
 test('less than the request cannot be recorded as an acceptance', async () => {

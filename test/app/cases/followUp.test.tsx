@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { navigationRef } from '../../../src/navigation/Stack';
-import { createDeliveredCase } from '../../fixtures/caseFixtures';
+import { createDeliveredCase, createSignedCase } from '../../fixtures/caseFixtures';
 import { createSelfSentCase, refusal } from '../../fixtures/statusCases';
 import { getCurrentRouteName, readStoredCases, renderApp } from '../support/renderApp';
 import { fillField, openCase, pressButton, selectMenuItem, selectRadio } from './support';
@@ -87,6 +87,15 @@ describe('a self-sent request', () => {
     await pressButton('Save');
 
     expect(screen.getByText('Due 7 Feb 2027')).toBeOnTheScreen();
+  });
+
+  test('reaches Pay & Send for a reminder once it is signed', async () => {
+    const { lease, parties, signedTerms } = createSignedCase();
+    await openPicker('2027-02-08', createSelfSentCase({ lease, parties, signedTerms }));
+
+    await pressButton(/^Reminder/);
+
+    expect(await screen.findByRole('button', { name: /^Pay.*6\.90/ })).toBeOnTheScreen();
   });
 
   test('asks for the lease before a follow-up', async () => {
