@@ -1,16 +1,12 @@
-import BookOpen from 'lucide-react-native/icons/book-open';
-import Coins from 'lucide-react-native/icons/coins';
-import Scale from 'lucide-react-native/icons/scale';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../../components/layout/Screen';
 import { WizardHeader } from '../../components/layout/WizardHeader';
 import { Breakdown } from '../../components/result/Breakdown';
+import { ClaimDetails } from '../../components/result/ClaimDetails';
 import { SavingHero } from '../../components/result/SavingHero';
 import { SendByCard } from '../../components/result/SendByCard';
 import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
-import { RowCard } from '../../components/ui/Card';
-import { ListRow } from '../../components/ui/ListRow';
 import { Notice } from '../../components/ui/Notice';
 import { Touchable } from '../../components/ui/Touchable';
 import { useOpenWizard } from '../../hooks/wizard/useOpenWizard';
@@ -33,7 +29,7 @@ interface ClaimViewProps extends LeaseProps {
 
 export function ClaimView({ rentCase, lease, basis, result, onOpen }: ClaimViewProps) {
   const { t } = useTranslation();
-  const { formatDate, formatMonth } = useFormat();
+  const { formatDate } = useFormat();
   const { openNextStep } = useOpenWizard();
   const { claim, savingWithoutCostsCents } = result;
   const isSelfSent = rentCase.selfSentRequest !== null;
@@ -85,32 +81,13 @@ export function ClaimView({ rentCase, lease, basis, result, onOpen }: ClaimViewP
           </AppText>
         </AppText>
       </Touchable>
-      <RowCard>
-        {!isSelfSent && (
-          <ListRow
-            icon={Coins}
-            title={t('wizard.result.price', { price })}
-            subtitle={t('wizard.result.payback', {
-              count: Math.ceil(priceCents / claim.monthlySavingCents),
-            })}
-          />
-        )}
-        <ListRow
-          icon={Scale}
-          title={t('wizard.result.defences')}
-          subtitle={t('wizard.result.defencesSummary')}
-          onPress={() => onOpen('defences')}
-        />
-        <ListRow
-          icon={BookOpen}
-          title={t('wizard.result.officialData')}
-          subtitle={t('wizard.result.officialDataDetail', {
-            date,
-            month: formatMonth(claim.cpiCurrentMonth),
-          })}
-          onPress={() => navigationRef.navigate('Sources')}
-        />
-      </RowCard>
+      <ClaimDetails
+        claim={claim}
+        priceCents={isSelfSent ? null : priceCents}
+        rateCheckedDate={basis.officialData.rateCheckedDate}
+        onOpenDefences={() => onOpen('defences')}
+        onOpenSources={() => navigationRef.navigate('Sources')}
+      />
     </Screen>
   );
 }
