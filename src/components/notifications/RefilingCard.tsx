@@ -33,15 +33,9 @@ export function RefilingCard({
     <View style={styles.card}>
       <View style={styles.header}>
         {!isTextLarge && <Icon icon={TrendingDown} color="success" />}
-        <View style={styles.texts}>
-          <AppText role="heading" weight="bold" color="success">
-            {t('notifications.fileAgain.title')}
-          </AppText>
-          <AppText variant="secondary" color="success">
-            {t('notifications.fileAgain.text', { rate: formatRate(rateBasisPoints) })}
-            {offers.length === 0 && ` ${t('notifications.fileAgain.checkHint')}`}
-          </AppText>
-        </View>
+        <AppText role="heading" weight="bold" color="success" style={styles.title}>
+          {t('notifications.fileAgain.title')}
+        </AppText>
         <View style={styles.dismissButton}>
           <IconButton
             icon={X}
@@ -51,6 +45,10 @@ export function RefilingCard({
           />
         </View>
       </View>
+      <AppText variant="secondary" color="success">
+        {t('notifications.fileAgain.text', { rate: formatRate(rateBasisPoints) })}
+        {offers.length === 0 && ` ${t('notifications.fileAgain.checkHint')}`}
+      </AppText>
       {offers.map((offer) => (
         <RefilingOfferRow
           key={offer.rentCase.id}
@@ -67,10 +65,10 @@ const useStyles = createStylesHook((colors) => ({
     backgroundColor: colors.successTint,
     borderRadius: radii.card,
     padding: spacing.cardPadding,
-    gap: 12,
+    gap: 8,
   },
-  header: { flexDirection: 'row', gap: 12 },
-  texts: { flex: 1 },
+  header: { flexDirection: 'row', gap: 8 },
+  title: { flex: 1 },
   // Aligns the icon with the title and lets its touch target reach into the padding.
   dismissButton: { margin: -12 },
 }));

@@ -26,6 +26,8 @@ export function useInstallationSync(): void {
   const isLaunchRef = useRef(true);
   const { mutate, error } = useMutation({
     mutationKey,
+    // A finite value would poll on a timer for as long as a replaced attempt waits for its token.
+    gcTime: Infinity,
     mutationFn: (pushToken: DevicePushToken | void) => {
       const isForced = isLaunchRef.current;
       isLaunchRef.current = false;

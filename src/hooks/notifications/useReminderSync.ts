@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { shallow } from 'zustand/shallow';
-import type { RentCase } from '../../utils/case/caseSchema';
+import type { StoredCases } from '../../services/storage/createCaseRepository';
 import { useOnResume } from '../app/useOnResume';
 import { useServices } from '../app/useServices';
 import { useToday } from '../app/useToday';
@@ -9,12 +9,16 @@ import { useNotificationPermission } from './useNotificationPermission';
 import { useScheduleReminders } from './useScheduleReminders';
 
 /** False if only form drafts differ, which change with every keystroke. */
-function haveFactsChanged(cases: RentCase[], previousCases: RentCase[]): boolean {
+function haveFactsChanged(
+  { cases, unreadableCaseIds }: StoredCases,
+  previous: StoredCases,
+): boolean {
   return (
-    cases.length !== previousCases.length ||
+    unreadableCaseIds.length !== previous.unreadableCaseIds.length ||
+    cases.length !== previous.cases.length ||
     cases.some(
       (rentCase, index) =>
-        !shallow({ ...rentCase, formDrafts: null }, { ...previousCases[index], formDrafts: null }),
+        !shallow({ ...rentCase, formDrafts: null }, { ...previous.cases[index], formDrafts: null }),
     )
   );
 }
@@ -44,8 +48,8 @@ export function useReminderSync(): void {
   }, [permission, scheduleReminders, today]);
   useEffect(
     () =>
-      caseStore.state.subscribe(({ cases }, { cases: previousCases }) => {
-        if (haveFactsChanged(cases, previousCases)) handleChange();
+      caseStore.state.subscribe((state, previousState) => {
+        if (haveFactsChanged(state, previousState)) handleChange();
       }),
     [caseStore],
   );

@@ -45,12 +45,13 @@ export function useScheduleReminders(): (options: { isForced: boolean }) => Prom
   const { caseStore, clock, pushChannel } = useServices();
   const officialData = useOfficialData();
   return useCallback(
-    async (options) => {
-      // iOS refuses to schedule without permission.
-      const isGranted = (await pushChannel.getPermission()) === 'granted';
-      const { cases } = caseStore.state.getState();
-      const reminders = isGranted ? planReminders(cases, officialData, clock.getNow()) : [];
-      const notifications = reminders.map((reminder) => toNotification(reminder, language, t));
+    async ({ isForced }) => {
+      const { cases, unreadableCaseIds } = caseStore.state.getState();
+      const notifications = planReminders(cases, officialData, clock.getNow()).map((reminder) =>
+        toNotification(reminder, language, t),
+      );
+      // The deadlines of a case that cannot be read keep running.
+      const options = { isForced, retainedIdPrefixes: unreadableCaseIds };
       await reconcileNotifications(pushChannel, notifications, options);
     },
     [caseStore, clock, language, officialData, pushChannel, t],

@@ -7,6 +7,7 @@ import { countDays, type IsoDate } from '../../utils/dates/isoDate';
 import { getZurichDate } from '../../utils/dates/zurichTime';
 import type { Language } from '../../utils/language';
 import type { AppServices } from '../createAppServices';
+import { assertOnline } from '../server/assertOnline';
 
 /** Exists while the server may hold an installation. Its value is the last confirmed upload. */
 const UPLOAD_KEY = 'uploadedInstallation';
@@ -73,7 +74,8 @@ export async function syncInstallation(
 ): Promise<void> {
   if (!(await isPushNeeded(services)))
     return enqueueInstallationTask(() => removeInstallation(services));
-  // Outside the queue, because iOS answers only once the phone is online.
+  await assertOnline(services.device);
+  // Outside the queue, because iOS does not answer while APNs is unreachable.
   const pushToken = reportedToken ?? (await services.pushChannel.registerDevice());
   return enqueueInstallationTask(async () => {
     if (!(await isPushNeeded(services))) return;

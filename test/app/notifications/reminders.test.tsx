@@ -156,6 +156,39 @@ test('a launch schedules every reminder again, and a resume none', async () => {
   expect(scheduleNotification).toHaveBeenCalledTimes(6);
 });
 
+test('a case that cannot be read keeps its reminders', async () => {
+  const platform = await renderDeliveredCase();
+  const caseKey = (await platform.keyValueStore.getKeys()).find((key) => key.includes('case-1'));
+
+  await platform.keyValueStore.setValue(caseKey, 'corrupt');
+  await restartApp(platform);
+
+  expect(screen.getByText('1 case cannot be opened')).toBeOnTheScreen();
+  expect(getScheduledDates(platform)).toHaveLength(6);
+});
+
+test('revoking the permission keeps the reminders for when it is granted again', async () => {
+  const platform = await renderDeliveredCase();
+
+  platform.pushChannel.permission = 'denied';
+  await setAppState('active');
+
+  expect(await screen.findByText('Notifications are off')).toBeOnTheScreen();
+  expect(getScheduledDates(platform)).toHaveLength(6);
+});
+
+test('a refusal replaces the day 30 and 60 reminders with the earlier filing reminders', async () => {
+  const platform = await renderDeliveredCase();
+  const answer = { kind: 'refused', receivedDate: '2027-01-20', reason: 'none' };
+  screen.unmount();
+
+  await renderApp({ platform, cases: [createDeliveredCase({ answer })] });
+
+  await waitFor(() =>
+    expect(getScheduledDates(platform)).toEqual(['2027-02-05', '2027-02-12', '2027-02-17']),
+  );
+});
+
 test('a tap on the reminder of a draft opens it', async () => {
   const platform = await renderApp({
     platform: createGrantedPlatform(),
