@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { getCaseDeadlines } from '../../utils/case/caseDeadlines';
+import { findActiveLetter } from '../../utils/case/caseLetters';
 import type { RentCase } from '../../utils/case/caseSchema';
 import { formatChf } from '../../utils/format/formatNumbers';
 import type { TimelineEvent } from '../../utils/progress/timelineEvent';
@@ -15,7 +16,8 @@ export function useTimelineTexts(rentCase: RentCase) {
 
   function getResponseCaption({ state }: TimelineEvent) {
     if (deadlines?.isSentDateProvisional) return t('cases.timeline.provisionalUntilHandover');
-    if (deadlines?.isResponseDeadlineProvisional) {
+    const isReturned = findActiveLetter(rentCase, 'request')?.order.mailingStatus === 'returned';
+    if (deadlines?.isResponseDeadlineProvisional && !isReturned) {
       return t('cases.timeline.provisionalUntilDelivery');
     }
     if (deadlines?.deliveredDate) return t('cases.timeline.thirtyDaysFromDelivery');

@@ -31,6 +31,11 @@ test('marks the deadline of an undelivered registered letter as provisional', as
   expect(screen.getByText('Provisional until delivery')).toBeOnTheScreen();
 });
 
+test('expects no delivery of an uncollected letter', async () => {
+  await openStatus('returnedNotCollected');
+  expect(screen.queryByText('Provisional until delivery')).toBeNull();
+});
+
 test('links the tracking number to Swiss Post', async () => {
   const platform = await openStatus('awaitingResponse');
 
