@@ -52,7 +52,7 @@ export function useDraftForm<Values extends FieldValues, Output>({
           // The form mutates nested values in place, so the case keeps a copy.
           const draft = structuredClone(form.getValues());
           return { ...storedCase, formDrafts: { ...storedCase.formDrafts, [formName]: draft } };
-        });
+        }).then(() => (isWriteQueued = false));
       },
     });
   }, [form, formName, updateCase]);
