@@ -25,6 +25,7 @@ const collectionIds = [
   'pendingPushes',
   'pushStates',
   'rateAlertPages',
+  'rateAlertScans',
   'officialData',
   'rateDrops',
   'aCollectionAddedLater',

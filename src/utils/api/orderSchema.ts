@@ -1,10 +1,9 @@
 import * as v from 'valibot';
 import { isoDateSchema } from '../dates/isoDate';
 
-export const paymentStatuses = ['pending', 'paid', 'failed'] as const;
-export type PaymentStatus = (typeof paymentStatuses)[number];
+const paymentStatuses = ['pending', 'paid', 'failed'] as const;
 
-export const mailingStatuses = [
+const mailingStatuses = [
   'draft',
   'queued',
   'cancelling',
@@ -14,12 +13,11 @@ export const mailingStatuses = [
   'returned',
   'failed',
 ] as const;
-export type MailingStatus = (typeof mailingStatuses)[number];
 
-export const refundStatuses = ['none', 'pending', 'refunded', 'failed'] as const;
+const refundStatuses = ['none', 'pending', 'refunded', 'failed'] as const;
 export type RefundStatus = (typeof refundStatuses)[number];
 
-export const failureReasons = [
+const failureReasons = [
   /** The payment page or the unpaid draft expired, or the draft was evicted. */
   'expired',
   /** A newer order for the same `letterId` replaced this one. */
@@ -36,7 +34,7 @@ export const failureReasons = [
 ] as const;
 export type FailureReason = (typeof failureReasons)[number];
 
-export const returnReasons = ['notCollected', 'wrongAddress', 'unknown'] as const;
+const returnReasons = ['notCollected', 'wrongAddress', 'unknown'] as const;
 export type ReturnReason = (typeof returnReasons)[number];
 
 /** The state of one payment and its mailing, as every order function returns it. */

@@ -14,7 +14,7 @@ export interface HttpRequest {
   method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
   url: string;
   headers?: Record<string, string>;
-  body?: string | URLSearchParams | Buffer;
+  body?: string | URLSearchParams | Buffer<ArrayBuffer>;
   timeoutMs?: number;
   /** `response` is null after a connection error. A timeout is never retried. */
   shouldRetry(response: HttpResponse | null): boolean;

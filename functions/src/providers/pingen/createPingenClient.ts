@@ -86,7 +86,7 @@ export function createPingenClient(settings: PingenClientSettings) {
     return sendWithToken();
   }
 
-  async function uploadFile(file: Buffer) {
+  async function uploadFile(file: Buffer<ArrayBuffer>) {
     const { attributes } = parseResponse(
       await callPingen('GET', '/file-upload'),
       uploadSchema,

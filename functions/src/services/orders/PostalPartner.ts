@@ -42,7 +42,11 @@ export interface Envelope {
 /** The print and mail service. A failed call rejects with a `ProviderError`. */
 export interface PostalPartner {
   /** Uploads an unsent draft and returns its id. */
-  createDraft(draft: { pdf: Buffer; fileName: string; idempotencyKey: string }): Promise<string>;
+  createDraft(draft: {
+    pdf: Buffer<ArrayBuffer>;
+    fileName: string;
+    idempotencyKey: string;
+  }): Promise<string>;
   findLetterIds(fileName: string): Promise<string[]>;
   getLetter(letterId: string): Promise<PartnerLetter>;
   /** An `envelope` selects registered mail, null selects priority mail. */

@@ -14,7 +14,7 @@ import { requestUnpaidStop } from './record/orderTransitions';
 import { evictExcessDrafts } from './steps/evictExcessDrafts';
 
 interface Content {
-  pdf: Buffer;
+  pdf: Buffer<ArrayBuffer>;
   envelope: Envelope;
   contentDigest: string;
 }
@@ -72,7 +72,7 @@ async function claimUpload(
 async function uploadDraft(
   context: OrderContext,
   order: OrderRecord,
-  pdf: Buffer,
+  pdf: Buffer<ArrayBuffer>,
 ): Promise<OrderUpdate> {
   const { postalPartner } = context;
   const fileName = getDraftFileName(order);
