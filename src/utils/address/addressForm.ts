@@ -26,7 +26,7 @@ export type AddressError =
   | 'tooLong'
   | 'exceedsWindow';
 
-export const emptyAddressValues: AddressFormValues = {
+const emptyAddressValues: AddressFormValues = {
   name: '',
   careOf: '',
   street: '',

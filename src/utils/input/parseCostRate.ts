@@ -1,6 +1,6 @@
 import { costPractice } from '../law/legalParameters';
 
-export type CostRateError = 'malformed' | 'tooManyDecimals' | 'tooHigh';
+type CostRateError = 'malformed' | 'tooManyDecimals' | 'tooHigh';
 
 type ParsedCostRate =
   { kind: 'valid'; percentPerYear: number } | { kind: 'invalid'; reason: CostRateError };

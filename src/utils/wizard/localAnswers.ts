@@ -4,7 +4,7 @@ import { allMonths } from '../claim/effectiveDate';
 import type { LocalQuestions } from '../claim/localPractice';
 import { reportAllIssues } from '../input/reportAllIssues';
 
-export type TerminationTerms = Pick<Lease, 'noticeMonthCount' | 'terminationMonths'>;
+type TerminationTerms = Pick<Lease, 'noticeMonthCount' | 'terminationMonths'>;
 
 /** The tenant's answers to `LocalQuestions`. The terms count only for the answer `leaseDates`. */
 export type LocalAnswers = TerminationTerms & {

@@ -17,7 +17,7 @@ function expectSaving(amount) {
 
 function expectNoClaim() {
   expect(screen.queryByRole('button', { name: /Write my letter|Send/ })).toBeNull();
-  expect(screen.getByRole('switch', { name: 'Rate alert' })).toBeOnTheScreen();
+  expect(screen.getByLabelText('Rate alert')).toBeOnTheScreen();
 }
 
 test('acceptance check 2: two steps and an index ratio of 1.02 give 5.66 % minus the offsets', async () => {
