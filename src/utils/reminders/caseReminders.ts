@@ -15,7 +15,7 @@ const NO_ANSWER_DAY = 30;
 const FILING_LEAD_DAY_COUNTS = [14, 7, 2];
 const HEARING_LEAD_DAY_COUNT = 1;
 
-export type ReminderKind =
+type ReminderKind =
   'sendBy' | 'answerQuestion' | 'noAnswer' | 'filing' | 'lastFilingDay' | 'hearing';
 
 export interface Reminder {

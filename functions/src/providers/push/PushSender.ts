@@ -11,7 +11,7 @@ export interface PushMessage {
   collapseId: string;
 }
 
-export type PushResult =
+type PushResult =
   | { kind: 'sent' }
   /** The app was uninstalled or the token expired. APNs reports since when; FCM does not. */
   | { kind: 'tokenExpired'; expiredAt: Date | null }
