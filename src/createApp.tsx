@@ -31,7 +31,8 @@ function createQueryClient() {
   return new QueryClient({
     defaultOptions: {
       queries: { ...options, refetchOnWindowFocus: false, gcTime: 0 },
-      mutations: { ...options, gcTime: 0 },
+      // An unobserved mutation is checked at this interval until it settles, so 0 would spin.
+      mutations: { ...options, gcTime: 1000 },
     },
   });
 }
