@@ -13,7 +13,7 @@ import { useToday } from '../../hooks/app/useToday';
 import { useCaseSummary } from '../../hooks/cases/useCaseSummaries';
 import { usePullToRefresh } from '../../hooks/cases/usePullToRefresh';
 import { withCase, type CaseScreenProps } from '../../navigation/withCase';
-import { actionsByStatus } from '../../utils/progress/caseActions';
+import { getCaseActions } from '../../utils/progress/caseActions';
 import { getAdvice } from '../../utils/progress/caseAdvice';
 import { buildTrackingUrl } from '../../utils/progress/trackingUrl';
 import { NotificationBanner } from '../notifications/NotificationBanner';
@@ -30,7 +30,7 @@ function CaseDetailView({ navigation, rentCase }: CaseScreenProps<'CaseDetail'>)
   const summary = useCaseSummary(rentCase);
   const refresh = usePullToRefresh();
   const openUrl = useOpenUrl();
-  const actions = actionsByStatus[summary.status];
+  const actions = getCaseActions(summary);
   const caseId = rentCase.id;
   const isCheckOnly = summary.status === 'draft' || summary.status === 'noClaim';
 

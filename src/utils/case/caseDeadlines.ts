@@ -6,6 +6,8 @@ import type { RentCase } from './caseSchema';
 
 /** Days after the safe filing deadline during which a filing may still be in time. */
 const LATE_FILING_DAY_COUNT = 14;
+/** Days before the filing deadline from which a filing is offered, however late the delivery. */
+const MIN_FILING_DAY_COUNT = 7;
 
 export interface RequestDispatch {
   sentDate: IsoDate;
@@ -48,16 +50,19 @@ export function calculateDeadlines(
   answerReceivedDate: IsoDate | null,
 ): CaseDeadlines {
   const responseDeadline = calculateResponseDeadline(dispatch);
-  const dayAfterResponseDeadline = addDaysToDate(responseDeadline, 1);
   const filingDeadline = calculateFilingDeadline({ ...dispatch, answerReceivedDate });
+  const firstDateAfterSilence = getEarlierDate(
+    addDaysToDate(responseDeadline, 1),
+    addDaysToDate(filingDeadline, -MIN_FILING_DAY_COUNT),
+  );
   return {
     ...dispatch,
     responseDeadline,
     isResponseDeadlineProvisional:
       dispatch.isSentDateProvisional || (dispatch.isRegistered && !dispatch.deliveredDate),
     firstFilingDate: answerReceivedDate
-      ? getEarlierDate(answerReceivedDate, dayAfterResponseDeadline)
-      : dayAfterResponseDeadline,
+      ? getEarlierDate(answerReceivedDate, firstDateAfterSilence)
+      : firstDateAfterSilence,
     filingDeadline,
     lateFilingDeadline: addDaysToDate(filingDeadline, LATE_FILING_DAY_COUNT),
   };
@@ -76,6 +81,11 @@ export function getFilingDate(rentCase: RentCase): IsoDate | null {
   return rentCase.conciliation?.postedDate ?? mailedDate ?? null;
 }
 
+/** True once the filing has reached Swiss Post or a hearing is set, which implies that it has. */
+export function isCaseFiled(rentCase: RentCase): boolean {
+  return Boolean(getFilingDate(rentCase) ?? rentCase.conciliation?.hearingDate);
+}
+
 /** True if the landlord accepted the request or the tenant accepted the landlord's offer. */
 export function isAnswerAccepted(answer: Answer | null): boolean {
   return answer?.kind === 'accepted' || (answer?.kind === 'partial' && answer.isOfferAccepted);
@@ -88,7 +98,6 @@ export function isCaseSettled({ answer, conciliation, closedDate }: RentCase): b
 
 /** Returns the filing deadline, passed or not, unless the case is settled or has been filed. */
 export function getOpenFilingDeadline(rentCase: RentCase): IsoDate | null {
-  const isFiled = Boolean(getFilingDate(rentCase) ?? rentCase.conciliation?.hearingDate);
-  if (isFiled || isCaseSettled(rentCase)) return null;
+  if (isCaseFiled(rentCase) || isCaseSettled(rentCase)) return null;
   return getCaseDeadlines(rentCase)?.filingDeadline ?? null;
 }

@@ -1,9 +1,11 @@
+import { createDeliveredCase } from '../../../test/fixtures/caseFixtures';
 import {
   createReturnedCase,
   createSelfSentCase,
+  partialAnswer,
   statusCases,
 } from '../../../test/fixtures/statusCases';
-import { getMenuActions } from './caseActions';
+import { getCaseActions, getMenuActions } from './caseActions';
 
 test.each([
   ['draft', ['openHelp', 'deleteCase']],
@@ -25,4 +27,12 @@ test('a returned request can still be replaced after the response deadline', () 
 test('a self-sent request can be corrected', () => {
   const summary = { rentCase: createSelfSentCase(), status: 'awaitingResponse' };
   expect(getMenuActions(summary)).toContain('editSelfSent');
+});
+
+test('an offer can still be accepted after the filing deadline', () => {
+  const rentCase = createDeliveredCase({ answer: partialAnswer });
+  expect(getCaseActions({ rentCase, status: 'filingMissed' })).toEqual([
+    'checkOffer',
+    'startNewRequest',
+  ]);
 });

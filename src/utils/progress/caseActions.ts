@@ -17,8 +17,7 @@ export type CaseAction =
   | 'openSuccessor'
   | 'reopenCase';
 
-/** The buttons of Case Detail. The first is the primary one. */
-export const actionsByStatus: Record<SummaryStatus, CaseAction[]> = {
+const actionsByStatus: Record<SummaryStatus, CaseAction[]> = {
   draft: ['continueDraft'],
   noClaim: ['viewResult'],
   paymentPending: ['continueDraft'],
@@ -47,6 +46,17 @@ export const actionsByStatus: Record<SummaryStatus, CaseAction[]> = {
   closed: ['reopenCase'],
 };
 
+/** Returns the buttons of Case Detail. The first is the primary one. */
+export function getCaseActions({ rentCase, status, hasSuccessor }: CaseSummary): CaseAction[] {
+  // A new request must start from the offered rent if that has taken effect.
+  if (status === 'filingMissed' && rentCase.answer?.kind === 'partial') {
+    return ['checkOffer', 'startNewRequest'];
+  }
+  return actionsByStatus[status].map((action) =>
+    action === 'startNewRequest' && hasSuccessor ? 'openSuccessor' : action,
+  );
+}
+
 export type MenuAction =
   | 'recordAnswer'
   | 'recordFiling'
@@ -58,14 +68,15 @@ export type MenuAction =
   | 'deleteCase';
 
 /** Returns the menu of Case Detail: the rarer actions that have no button in this status. */
-export function getMenuActions({ rentCase, status }: CaseSummary): MenuAction[] {
+export function getMenuActions({ rentCase, status, hasSuccessor }: CaseSummary): MenuAction[] {
   const isOpenRequest = getCaseDeadlines(rentCase) !== null && status !== 'closed';
   const hasAnswerButton = actionsByStatus[status].includes('recordAnswer');
   const isReturned = findActiveLetter(rentCase, 'request')?.order.mailingStatus === 'returned';
+  const isReplaceable = isReturned && (status === 'returnedNotCollected' || status === 'noAnswer');
   const actions: (MenuAction | false)[] = [
     isOpenRequest && !rentCase.answer && !hasAnswerButton && status !== 'queued' && 'recordAnswer',
     getOpenFilingDeadline(rentCase) !== null && status !== 'queued' && 'recordFiling',
-    isReturned && (status === 'returnedNotCollected' || status === 'noAnswer') && 'startNewRequest',
+    isReplaceable && !hasSuccessor && 'startNewRequest',
     (status === 'failed' || status === 'cancelled') && 'recordSelfSent',
     rentCase.selfSentRequest !== null && 'editSelfSent',
     'openHelp',

@@ -53,8 +53,9 @@ const returnStatuses = {
 
 function getSettledStatus({ closedDate, conciliation, answer }: RentCase): CaseStatus | null {
   if (closedDate) return 'closed';
-  if (conciliation?.outcome) return conciliation.outcome.kind;
-  return isAnswerAccepted(answer) ? 'accepted' : null;
+  const outcomeKind = conciliation?.outcome?.kind ?? null;
+  // A tenant withdraws the filing when the landlord accepts before the hearing.
+  return outcomeKind !== 'agreement' && isAnswerAccepted(answer) ? 'accepted' : outcomeKind;
 }
 
 function getConciliationStatus(rentCase: RentCase, today: IsoDate): CaseStatus | null {
@@ -80,7 +81,7 @@ function getSentStatus(rentCase: RentCase, deadlines: CaseDeadlines, today: IsoD
   if (today > deadlines.lateFilingDeadline) return 'filingMissed';
   if (today > deadlines.filingDeadline) return 'filingLate';
   if (rentCase.answer) return rentCase.answer.kind;
-  if (today > deadlines.responseDeadline) return 'noAnswer';
+  if (today >= deadlines.firstFilingDate) return 'noAnswer';
 
   const order = findActiveLetter(rentCase, 'request')?.order;
   if (order?.mailingStatus === 'returned') return returnStatuses[order.returnReason ?? 'unknown'];

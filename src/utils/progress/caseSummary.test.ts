@@ -78,6 +78,11 @@ describe('compareUrgency', () => {
     expect(getSortedIds('2027-01-24', cases)).toEqual(expectedIds);
   });
 
+  test('puts a conciliation without agreement, whose short deadline runs, before a draft', () => {
+    const cases = ['draft', 'noAgreement'].map((id) => ({ ...statusCases[id].rentCase, id }));
+    expect(getSortedIds('2027-04-07', cases)).toEqual(['noAgreement', 'draft']);
+  });
+
   test('orders equally urgent cases by their deadline', () => {
     const cases = [createDeliveredCase({ id: 'march-12' }), createSelfSentCase({ id: 'march-5' })];
     expect(getSortedIds('2027-02-20', cases)).toEqual(['march-5', 'march-12']);

@@ -22,12 +22,13 @@ export interface CaseSummary {
   status: SummaryStatus;
   nextDeadline: NextDeadline | null;
   claimedSavingCents: number | null;
+  /** True if another case names this one as its `previousCaseId`. */
+  hasSuccessor: boolean;
 }
 
 interface SummaryContext {
   officialData: OfficialData;
   today: IsoDate;
-  /** True if another case names this one as its `previousCaseId`. */
   hasSuccessor: boolean;
 }
 
@@ -41,11 +42,17 @@ function findNextDeadline(rentCase: RentCase, status: CaseStatus): NextDeadline 
   }
   const deadlines = getCaseDeadlines(rentCase);
   if (!deadlines) return null;
+  const filingDeadline: NextDeadline = {
+    kind: 'filing',
+    date: deadlines.filingDeadline,
+    startDate: deadlines.firstFilingDate,
+  };
   switch (status) {
     case 'queued':
     case 'handedOver':
     case 'awaitingResponse':
     case 'returnedNotCollected': {
+      if (deadlines.responseDeadline >= deadlines.filingDeadline) return filingDeadline;
       const startDate = deadlines.deliveredDate ?? deadlines.sentDate;
       return { kind: 'response', date: deadlines.responseDeadline, startDate };
     }
@@ -55,45 +62,44 @@ function findNextDeadline(rentCase: RentCase, status: CaseStatus): NextDeadline 
     case 'refused':
     case 'filingLate':
     case 'filingQueued':
-      return {
-        kind: 'filing',
-        date: deadlines.filingDeadline,
-        startDate: deadlines.firstFilingDate,
-      };
+      return filingDeadline;
     default:
       return null;
   }
 }
 
+type Progress = Pick<CaseSummary, 'status' | 'nextDeadline' | 'claimedSavingCents'>;
+
 /** A request that has not gone out follows today's figures. */
-function summarizeUnsentCase(
+function getUnsentProgress(
   rentCase: RentCase,
   status: CaseStatus,
   { officialData, today }: SummaryContext,
-): CaseSummary {
+): Progress {
   const result = calculateCaseClaim(rentCase, officialData, today);
   if (result?.kind === 'claim') {
     const nextDeadline = { kind: 'sendBy', date: result.sendByDate, startDate: null } as const;
-    return { rentCase, status, nextDeadline, claimedSavingCents: result.claim.monthlySavingCents };
+    return { status, nextDeadline, claimedSavingCents: result.claim.monthlySavingCents };
   }
   const isNoClaim = status === 'draft' && result?.kind === 'noClaim';
+  return { status: isNoClaim ? 'noClaim' : status, nextDeadline: null, claimedSavingCents: null };
+}
+
+function getSentProgress(rentCase: RentCase, status: CaseStatus, hasSuccessor: boolean): Progress {
   return {
-    rentCase,
-    status: isNoClaim ? 'noClaim' : status,
-    nextDeadline: null,
-    claimedSavingCents: null,
+    status: hasSuccessor && replaceableStatuses.includes(status) ? 'replaced' : status,
+    nextDeadline: findNextDeadline(rentCase, status),
+    claimedSavingCents: getRequestTerms(rentCase)?.claim.monthlySavingCents ?? null,
   };
 }
 
 export function summarizeCase(rentCase: RentCase, context: SummaryContext): CaseSummary {
-  const status = getCaseStatus(rentCase, context.today);
-  if (editableStatuses.includes(status)) return summarizeUnsentCase(rentCase, status, context);
-  return {
-    rentCase,
-    status: context.hasSuccessor && replaceableStatuses.includes(status) ? 'replaced' : status,
-    nextDeadline: findNextDeadline(rentCase, status),
-    claimedSavingCents: getRequestTerms(rentCase)?.claim.monthlySavingCents ?? null,
-  };
+  const { today, hasSuccessor } = context;
+  const status = getCaseStatus(rentCase, today);
+  const progress = editableStatuses.includes(status)
+    ? getUnsentProgress(rentCase, status, context)
+    : getSentProgress(rentCase, status, hasSuccessor);
+  return { rentCase, hasSuccessor, ...progress };
 }
 
 export function summarizeCases(

@@ -34,6 +34,12 @@ test.each([
   ['14 days before the filing deadline', unanswered, '2027-02-26', 'conciliation'],
   ['the last day that a reminder gave', reminded, '2027-02-25', null],
   ['the day after', reminded, '2027-02-26', 'conciliation'],
+  [
+    'a returned reminder',
+    addLetter(unanswered, createFollowUp('reminder', '2027-02-10', { mailingStatus: 'returned' })),
+    '2027-02-18',
+    'conciliation',
+  ],
   ['a new refusal', refused, '2027-01-21', 'docRequest'],
   ['a new offer', statusCases.partial.rentCase, '2027-01-21', 'docRequest'],
   ['a refusal with 14 days left', refused, '2027-02-05', 'conciliation'],

@@ -60,7 +60,8 @@ export function findRunningReminderDate({
   today,
 }: FollowUpContext): IsoDate | null {
   const reminder = findActiveLetter(rentCase, 'reminder');
-  const finalDate = reminder && calculateReminderFinalDate(deadlines, reminder.letterDate);
+  if (!reminder || reminder.order.mailingStatus === 'returned') return null;
+  const finalDate = calculateReminderFinalDate(deadlines, reminder.letterDate);
   return finalDate && today <= finalDate ? finalDate : null;
 }
 

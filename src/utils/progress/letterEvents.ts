@@ -1,7 +1,10 @@
 import { isQueuedLetter, type PaidLetter } from '../case/caseLetters';
-import { getLaterDate, type IsoDate } from '../dates/isoDate';
+import { countDays, getLaterDate, type IsoDate } from '../dates/isoDate';
 import { addWorkingDays } from '../dates/workingDays';
 import { createFact, createScheduledEvent, type TimelineEvent } from './timelineEvent';
+
+/** Days after handover beyond which a missing delivery event is no longer announced. */
+const MAX_DELIVERY_DAY_COUNT = 14;
 
 /** Printing and delivery each take one working day. An overdue step is expected today. */
 function calculateExpectedDate(previousStepDate: IsoDate, today: IsoDate): IsoDate {
@@ -20,7 +23,9 @@ function getExpectedEvents(letter: PaidLetter, today: IsoDate): TimelineEvent[] 
   const { mailingStatus, sentDate } = letter.order;
   const handoverDate = sentDate ?? calculateExpectedHandoverDate(letter, today);
   const isQueued = isQueuedLetter(letter);
-  const isDeliveryExpected = letter.isRegistered && (isQueued || mailingStatus === 'handedOver');
+  const isInTransit =
+    mailingStatus === 'handedOver' && countDays(handoverDate, today) <= MAX_DELIVERY_DAY_COUNT;
+  const isDeliveryExpected = letter.isRegistered && (isQueued || isInTransit);
   const deliveryDate = isDeliveryExpected ? calculateExpectedDate(handoverDate, today) : null;
   return [
     ...createScheduledEvent('handedOver', isQueued ? handoverDate : null, today),

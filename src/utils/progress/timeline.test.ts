@@ -5,6 +5,7 @@ import {
 } from '../../../test/fixtures/caseFixtures';
 import {
   addLetter,
+  createFiledCase,
   createFollowUp,
   createSelfSentCase,
   refusal,
@@ -119,4 +120,16 @@ test('a self-sent request starts before the case was created', () => {
 test('a case created just after midnight in Zurich takes the Zurich date', () => {
   const rentCase = createDraftCase({ createdAt: '2027-01-09T23:05:00.000Z' });
   expect(listEvents(rentCase, '2027-01-10')).toEqual(['2027-01-10 created fact']);
+});
+
+test('a delivery that was never reported is expected for 14 days', () => {
+  const { rentCase } = statusCases.handedOver;
+  expect(listEvents(rentCase, '2027-01-25')).toContain('2027-01-25 delivered upcoming');
+  expect(listEvents(rentCase, '2027-01-26').join()).not.toContain('delivered');
+});
+
+test('a hearing is left out if the conciliation ended before it', () => {
+  const outcome = { kind: 'withdrawn', date: '2027-03-01' };
+  const rentCase = createFiledCase({ hearingDate: '2027-04-06', outcome });
+  expect(listEvents(rentCase, '2027-03-02').at(-1)).toBe('2027-03-01 withdrawn fact');
 });

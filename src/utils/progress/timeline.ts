@@ -25,9 +25,10 @@ function getAnswerEvents({ answer, extensionRequestDate }: RentCase): TimelineEv
 function getConciliationEvents(rentCase: RentCase, today: IsoDate): TimelineEvent[] {
   if (!rentCase.conciliation) return [];
   const { postedDate, hearingDate, outcome } = rentCase.conciliation;
+  const isHearingCancelled = outcome && hearingDate && outcome.date < hearingDate;
   return [
     ...createFact('filingPosted', postedDate),
-    ...createScheduledEvent('hearing', hearingDate, today),
+    ...createScheduledEvent('hearing', isHearingCancelled ? null : hearingDate, today),
     ...(outcome ? createFact(outcome.kind, outcome.date) : []),
   ];
 }
@@ -37,9 +38,11 @@ function getDeadlineEvents(rentCase: RentCase, today: IsoDate): TimelineEvent[] 
   const deadlines = getCaseDeadlines(rentCase);
   if (!deadlines) return [];
   const { answer, closedDate } = rentCase;
-  const filingDate = getFilingDate(rentCase);
-  const isWaitingOn = (date: IsoDate) =>
-    [answer?.receivedDate, filingDate, closedDate].every((endDate) => !endDate || date < endDate);
+  const filingDeadline = getOpenFilingDeadline(rentCase);
+  // A hearing or an outcome can be recorded without the day of filing.
+  const latestEndDate = filingDeadline ? null : addDaysToDate(today, 1);
+  const endDates = [answer?.receivedDate, getFilingDate(rentCase), closedDate, latestEndDate];
+  const isWaitingOn = (date: IsoDate) => endDates.every((endDate) => !endDate || date < endDate);
 
   const waitingEvents = [
     ...createScheduledEvent('day30Reminder', addDaysToDate(deadlines.sentDate, 30), today),
@@ -48,7 +51,7 @@ function getDeadlineEvents(rentCase: RentCase, today: IsoDate): TimelineEvent[] 
   ];
   return [
     ...waitingEvents.filter(({ date }) => isWaitingOn(date)),
-    ...createScheduledEvent('filingDeadline', getOpenFilingDeadline(rentCase), today),
+    ...createScheduledEvent('filingDeadline', filingDeadline, today),
   ];
 }
 

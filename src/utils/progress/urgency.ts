@@ -14,6 +14,7 @@ const urgencyRanks: Record<SummaryStatus, number> = {
   returnedUnknown: 1,
   hearingScheduled: 1,
   awaitingOutcome: 1,
+  noAgreement: 1,
   // Someone else acts next.
   queued: 2,
   handedOver: 2,
@@ -25,10 +26,9 @@ const urgencyRanks: Record<SummaryStatus, number> = {
   draft: 3,
   cancelled: 3,
   filingMissed: 3,
-  // The request has a result.
+  // A lower rent is agreed.
   accepted: 4,
   agreement: 4,
-  noAgreement: 4,
   // Nothing is open.
   noClaim: 5,
   withdrawn: 5,

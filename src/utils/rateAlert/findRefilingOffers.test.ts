@@ -5,6 +5,7 @@ import {
   createPaidCase,
 } from '../../../test/fixtures/caseFixtures';
 import { officialDataFixture } from '../../../test/fixtures/officialDataFixture';
+import { createFiledCase } from '../../../test/fixtures/statusCases';
 import { getNewestCpiMonth } from '../officialData/cpiSeries';
 import { findRefilingOffers, hasRateDroppedAfter } from './findRefilingOffers';
 
@@ -61,6 +62,15 @@ describe('findRefilingOffers', () => {
   test('marks a saving that includes an open request', () => {
     expect(findRefilingOffers([createDeliveredCase()], dataAfterDrop, TODAY)).toMatchObject([
       { netRentCents: 215_000, hasOpenRequest: true },
+    ]);
+  });
+
+  test.each([
+    ['in conciliation', createFiledCase(), true],
+    ['that lapsed', createDeliveredCase(), false],
+  ])('marks a request %s after the filing deadline', (_, rentCase, hasOpenRequest) => {
+    expect(findRefilingOffers([rentCase], dataAfterDrop, '2027-04-01')).toMatchObject([
+      { hasOpenRequest },
     ]);
   });
 

@@ -1,4 +1,4 @@
-import { getCaseDeadlines, isCaseSettled } from '../case/caseDeadlines';
+import { getCaseDeadlines, isCaseFiled, isCaseSettled } from '../case/caseDeadlines';
 import { findActiveLetter, findPendingLetter, getRequestTerms } from '../case/caseLetters';
 import type { RentCase } from '../case/caseSchema';
 import type { Lease } from '../case/leaseSchema';
@@ -33,6 +33,12 @@ function getSeenRate(rentCase: RentCase, lease: Lease, rateHistory: RateRow[]): 
   return Math.min(signedRate, checkedRate ?? signedRate);
 }
 
+function isRequestOpen(rentCase: RentCase, today: IsoDate): boolean {
+  const deadlines = getCaseDeadlines(rentCase);
+  if (!deadlines || isCaseSettled(rentCase)) return false;
+  return isCaseFiled(rentCase) || today <= deadlines.filingDeadline;
+}
+
 function createOffer(
   rentCase: RentCase,
   officialData: OfficialData,
@@ -46,14 +52,12 @@ function createOffer(
   const lease = getNextLease(rentCase, officialData);
   const result = lease && calculateClaim({ lease, officialData, today });
   if (result?.kind !== 'claim') return null;
-  const deadlines = getCaseDeadlines(rentCase);
   return {
     rentCase,
     netRentCents: result.claim.netRentCents,
     monthlySavingCents: result.claim.monthlySavingCents,
     hasSentRequest: Boolean(rentCase.selfSentRequest ?? findActiveLetter(rentCase, 'request')),
-    hasOpenRequest:
-      !isCaseSettled(rentCase) && deadlines !== null && today <= deadlines.filingDeadline,
+    hasOpenRequest: isRequestOpen(rentCase, today),
   };
 }
 
