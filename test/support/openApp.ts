@@ -1,12 +1,11 @@
 import type { Page } from '@playwright/test';
 import type { InitialState } from '../../dev/browser/automation/AutomationApi';
-import type { RootParamList } from '../../src/navigation/Stack';
 
-export type AppRoute = {
-  [Name in keyof RootParamList]: undefined extends RootParamList[Name]
-    ? { name: Name; params?: RootParamList[Name] }
-    : { name: Name; params: RootParamList[Name] };
-}[keyof RootParamList];
+/** An entry of the app's `RootParamList`. */
+export interface AppRoute {
+  name: string;
+  params?: object;
+}
 
 const LAUNCH_TIMEOUT_MS = 60_000;
 

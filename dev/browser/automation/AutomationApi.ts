@@ -18,7 +18,7 @@ export interface InitialState {
   fontScale?: number;
 }
 
-export interface AutomationHandle {
+interface AutomationHandle {
   /** Shares the app's storage, but not its in-memory stores. */
   services: AppServices;
   isReady(): boolean;

@@ -2,7 +2,7 @@ import type { Controls } from '../../../dev/server/createControls';
 import { devServerUrl } from '../../support/testServers';
 
 /** `Group` as seen over HTTP: arguments and results are JSON, and every method is asynchronous. */
-export type RemoteControls<Group> = {
+type RemoteControls<Group> = {
   [Name in keyof Group]: Group[Name] extends (...args: infer Args) => infer Result
     ? (...args: Args) => Promise<Awaited<Result>>
     : never;

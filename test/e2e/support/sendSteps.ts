@@ -12,7 +12,7 @@ const signaturePoints = [
   [240, 120],
 ] as const;
 
-export async function drawSignature(canvas: Locator): Promise<void> {
+async function drawSignature(canvas: Locator): Promise<void> {
   const { mouse } = canvas.page();
   await canvas.hover();
   const box = await canvas.boundingBox();
