@@ -53,7 +53,7 @@ export function AuthorityDetails({
         <LinkButton
           variant="secondary"
           icon={Pencil}
-          label={t('conciliation.authority.correct')}
+          label={t('send.correctAddress')}
           onPress={onCorrectAddress}
         />
       </Card>

@@ -1,13 +1,16 @@
 import { useMemo } from 'react';
 import type { RentCase } from '../../utils/case/caseSchema';
+import type { IsoDate } from '../../utils/dates/isoDate';
 import { getSendReadiness, type SendReadiness } from '../../utils/orders/sendReadiness';
 import type { LetterKind } from '../../utils/prices';
-import { useToday } from '../app/useToday';
 import { useOfficialData } from '../officialData/useOfficialData';
 
-export function useSendReadiness(rentCase: RentCase, kind: LetterKind): SendReadiness {
+export function useSendReadiness(
+  rentCase: RentCase,
+  kind: LetterKind,
+  today: IsoDate,
+): SendReadiness {
   const officialData = useOfficialData();
-  const today = useToday();
   return useMemo(
     () => getSendReadiness(rentCase, kind, officialData, today),
     [kind, officialData, rentCase, today],

@@ -31,7 +31,7 @@ export const conciliation: Catalogue['conciliation'] = {
       text: 'Verlangt die Behörde eine handschriftliche Unterschrift, drucken Sie es hier erneut.',
     },
     queued:
-      'Sie haben dieses Gesuch bezahlt. Unser Druckpartner übergibt es als Nächstes der Post.',
+      'Der Versandpartner übergibt Ihr bezahltes Gesuch der Post. Änderungen hier gelten dafür nicht mehr.',
     earlierIfAnswered: 'Bei einer Antwort kann die Frist früher enden.',
   },
   steps: {
@@ -93,7 +93,6 @@ export const conciliation: Catalogue['conciliation'] = {
     flaggedText:
       'Unsere Quellen widersprechen sich. Vergleichen Sie mit der Website der Behörde und bestätigen oder korrigieren Sie die Adresse.',
     confirm: 'Die Adresse stimmt',
-    correct: 'Adresse korrigieren',
     chooseOther: 'Andere Behörde wählen',
     language: 'Sprache des Gesuchs',
     languageText: 'Das Verfahren läuft in der Sprache der Behörde: {{language}}.',

@@ -39,7 +39,6 @@ export const send: Catalogue['send'] = {
     title: 'Bereit zum Senden',
     recipient: 'An',
     signers: 'Unterschrieben von',
-    newRent: 'Neuer Nettomietzins',
     rentFrom: '{{rent}} ab {{date}}',
     registered: 'Einschreiben',
     registeredBenefit: '+\u00a0{{amount}} · Mit Verfolgung und Zustellnachweis',
@@ -126,18 +125,20 @@ export const send: Catalogue['send'] = {
   },
   unavailable: {
     title: 'Diesen Brief können wir jetzt nicht senden',
-    text: 'Er ist unvollständig, oder Ihre Frist ist zu nah. In Ihrem Fall sehen Sie, was noch möglich ist.',
+    text: 'Die Lage hat sich geändert, oder Ihre Frist ist zu nah. In Ihrem Fall sehen Sie, was noch möglich ist.',
   },
   backToLetter: 'Zurück zum Brief',
   backToCase: 'Zurück zum Fall',
   correctAddress: 'Adresse korrigieren',
-  editFiling: 'Gesuch bearbeiten',
+  recipientIntroduction:
+    'Ihre nächsten Briefe gehen an diese Adresse. Ihre Fristen bleiben gleich.',
+  editPhotos: 'Fotos bearbeiten',
   chooseNextStep: 'Nächsten Schritt wählen',
   reference: 'Referenz {{reference}}',
   states: {
     unconfirmed: {
       title: 'Zahlung nicht bestätigt',
-      text: 'Der Brief ist noch nicht versandt. Wir senden ihn, sobald Ihre Zahlung eintrifft.',
+      text: 'Falls Sie bezahlt haben, wird der Brief trotzdem versandt. Sonst wartet er auf Ihre Zahlung.',
     },
     queued: {
       title: 'Beim Versandpartner in Auftrag',
@@ -181,7 +182,7 @@ export const send: Catalogue['send'] = {
     },
   },
   money: {
-    unconfirmed: 'Noch keine Zahlung von {{amount}} eingegangen',
+    unconfirmed: '{{amount}} noch nicht bestätigt. Sie zahlen nie doppelt.',
     paid: '{{amount}} bezahlt',
     notRefundable: '{{amount}} bezahlt. Ein versandter Brief wird nicht erstattet.',
     refundPending: 'Ihre Rückerstattung von {{amount}} ist unterwegs',
@@ -206,8 +207,7 @@ export const send: Catalogue['send'] = {
       'Ihr bezahlter Brief wird trotzdem versandt, und wir könnten Sie nicht mehr an die Fristen erinnern. Sie können ihn zuerst stornieren.',
     openPayment:
       'Eine Zahlung ist noch offen. Falls Sie bezahlt haben, wird der Brief trotzdem versandt. Sie können ihn zuerst stornieren.',
-    refundContinues:
-      'Der Brief wird nicht versandt. Ihre Rückerstattung läuft nach dem Löschen weiter.',
+    refundContinues: 'Ihre Rückerstattung läuft nach dem Löschen weiter.',
     confirm: 'Fall löschen',
     confirmAnyway: 'Trotzdem löschen',
     keep: 'Fall behalten',

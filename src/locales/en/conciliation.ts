@@ -29,7 +29,8 @@ export const conciliation = {
       title: 'You have filed your request',
       text: 'If the authority asks for a signature in ink, print it again here.',
     },
-    queued: 'You have paid for this request. Our print partner posts it next.',
+    queued:
+      'The postal partner posts the request that you paid for. Changes here no longer affect it.',
     earlierIfAnswered: 'The last day can be earlier if your landlord answers.',
   },
   steps: {
@@ -89,7 +90,6 @@ export const conciliation = {
     flaggedText:
       'Our sources disagree on it. Compare it with the authority’s website, then confirm or correct it.',
     confirm: 'The address is correct',
-    correct: 'Correct the address',
     chooseOther: 'Choose another authority',
     language: 'Language of the letter',
     languageText: 'Proceedings run in the authority’s language: {{language}}.',

@@ -36,7 +36,6 @@ export const send = {
     title: 'Ready to send',
     recipient: 'To',
     signers: 'Signed by',
-    newRent: 'New net rent',
     rentFrom: '{{rent}} from {{date}}',
     registered: 'Registered mail',
     registeredBenefit: '+\u00a0{{amount}} · Tracking and proof of delivery',
@@ -122,18 +121,19 @@ export const send = {
   },
   unavailable: {
     title: 'We cannot post this letter now',
-    text: 'It is incomplete, or too close to your deadline. Your case shows what you can still do.',
+    text: 'Something has changed, or your deadline is too close. Your case shows what you can still do.',
   },
   backToLetter: 'Back to the letter',
   backToCase: 'Back to the case',
   correctAddress: 'Correct the address',
-  editFiling: 'Edit the request',
+  recipientIntroduction: 'Your next letters go to this address. Your deadlines stay as they are.',
+  editPhotos: 'Edit the photos',
   chooseNextStep: 'Choose the next step',
   reference: 'Reference {{reference}}',
   states: {
     unconfirmed: {
       title: 'Payment not confirmed',
-      text: 'The letter has not been sent. It goes out as soon as your payment arrives.',
+      text: 'If you have paid, the letter goes out anyway. Otherwise it waits for your payment.',
     },
     queued: {
       title: 'Queued with the postal partner',
@@ -177,7 +177,7 @@ export const send = {
     },
   },
   money: {
-    unconfirmed: 'No payment of {{amount}} has arrived yet',
+    unconfirmed: '{{amount}} not confirmed yet. You never pay twice.',
     paid: '{{amount}} paid',
     notRefundable: '{{amount}} paid. A posted letter is not refunded.',
     refundPending: 'Your refund of {{amount}} is on its way',
@@ -201,7 +201,7 @@ export const send = {
       'Your paid letter will still go out, and we could no longer remind you of its deadlines. You can cancel it first.',
     openPayment:
       'A payment is still open. If you have paid, the letter will still go out. You can cancel it first.',
-    refundContinues: 'The letter is not going out. Your refund continues after deleting.',
+    refundContinues: 'Your refund continues after deleting.',
     confirm: 'Delete case',
     confirmAnyway: 'Delete anyway',
     keep: 'Keep case',

@@ -31,7 +31,8 @@ export const conciliation: Catalogue['conciliation'] = {
       title: 'Votre requête est déposée',
       text: 'Si l’autorité exige une signature manuscrite, réimprimez la requête ici.',
     },
-    queued: 'Vous avez payé cette requête. Notre partenaire d’impression va la poster.',
+    queued:
+      'Le partenaire postal va poster la requête que vous avez payée. Les modifications faites ici ne s’y appliquent plus.',
     earlierIfAnswered: 'Le délai peut expirer plus tôt si votre bailleur répond.',
   },
   steps: {
@@ -92,7 +93,6 @@ export const conciliation: Catalogue['conciliation'] = {
     flaggedText:
       'Nos sources divergent. Comparez-la avec le site de l’autorité, puis confirmez-la ou corrigez-la.',
     confirm: 'L’adresse est correcte',
-    correct: 'Corriger l’adresse',
     chooseOther: 'Choisir une autre autorité',
     language: 'Langue de la requête',
     languageText: 'La procédure se déroule dans la langue de l’autorité\u00a0: {{language}}.',

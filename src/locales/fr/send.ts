@@ -39,7 +39,6 @@ export const send: Catalogue['send'] = {
     title: 'Prête à partir',
     recipient: 'Destinataire',
     signers: 'Signée par',
-    newRent: 'Nouveau loyer net',
     rentFrom: '{{rent}} dès le {{date}}',
     registered: 'Recommandé',
     registeredBenefit: '+\u00a0{{amount}} · Suivi et preuve de distribution',
@@ -127,18 +126,20 @@ export const send: Catalogue['send'] = {
   },
   unavailable: {
     title: 'Nous ne pouvons pas poster cette lettre maintenant',
-    text: 'Elle est incomplète, ou votre délai est trop proche. Votre dossier indique ce qui reste possible.',
+    text: 'La situation a changé, ou votre délai est trop proche. Votre dossier indique ce qui reste possible.',
   },
   backToLetter: 'Retour à la lettre',
   backToCase: 'Retour au dossier',
   correctAddress: 'Corriger l’adresse',
-  editFiling: 'Modifier la requête',
+  recipientIntroduction:
+    'Vos prochaines lettres partent à cette adresse. Vos délais restent les mêmes.',
+  editPhotos: 'Modifier les photos',
   chooseNextStep: 'Choisir la suite',
   reference: 'Référence {{reference}}',
   states: {
     unconfirmed: {
       title: 'Paiement non confirmé',
-      text: 'La lettre n’a pas été envoyée. Elle part dès que votre paiement arrive.',
+      text: 'Si vous avez payé, la lettre part quand même. Sinon, elle attend votre paiement.',
     },
     queued: {
       title: 'Confiée au partenaire postal',
@@ -182,7 +183,7 @@ export const send: Catalogue['send'] = {
     },
   },
   money: {
-    unconfirmed: 'Aucun paiement de {{amount}} n’est encore arrivé',
+    unconfirmed: '{{amount}} pas encore confirmés. Vous ne payez jamais deux fois.',
     paid: '{{amount}} payés',
     notRefundable: '{{amount}} payés. Une lettre postée n’est pas remboursée.',
     refundPending: 'Votre remboursement de {{amount}} est en cours',
@@ -206,7 +207,7 @@ export const send: Catalogue['send'] = {
       'Votre lettre payée partira quand même, et nous ne pourrions plus vous rappeler ses délais. Vous pouvez d’abord l’annuler.',
     openPayment:
       'Un paiement est encore ouvert. Si vous avez payé, la lettre partira quand même. Vous pouvez d’abord l’annuler.',
-    refundContinues: 'La lettre ne part pas. Votre remboursement se poursuit après la suppression.',
+    refundContinues: 'Votre remboursement se poursuit après la suppression.',
     confirm: 'Supprimer le dossier',
     confirmAnyway: 'Supprimer quand même',
     keep: 'Garder le dossier',

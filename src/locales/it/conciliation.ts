@@ -28,10 +28,11 @@ export const conciliation: Catalogue['conciliation'] = {
     newRequest: 'Inizia una nuova richiesta',
     alreadyPosted: 'L’ho spedita in tempo',
     filed: {
-      title: 'La Sua istanza è presentata',
+      title: 'La sua istanza è presentata',
       text: 'Se l’autorità chiede una firma autografa, la ristampi qui.',
     },
-    queued: 'Ha pagato questa istanza. Il nostro partner di stampa la consegnerà alla Posta.',
+    queued:
+      'Il partner postale spedirà l’istanza che ha pagato. Le modifiche fatte qui non vi si applicano più.',
     earlierIfAnswered: 'Il termine può scadere prima se il locatore risponde.',
   },
   steps: {
@@ -39,8 +40,8 @@ export const conciliation: Catalogue['conciliation'] = {
     authorityMissing: 'Scelga l’autorità',
     addressUnchecked: 'Verifichi l’indirizzo',
     parties: 'Parti',
-    phoneMissing: 'Aggiunga il Suo numero di telefono',
-    landlordMissing: 'Aggiunga il locatore e il Suo numero di telefono',
+    phoneMissing: 'Aggiunga il suo numero di telefono',
+    landlordMissing: 'Aggiunga il locatore e il suo numero di telefono',
     enclosures: 'Allegati',
     leaseMissing: 'Fotografi il contratto',
     ownRequestMissing: 'Fotografi la richiesta spedita',
@@ -53,9 +54,9 @@ export const conciliation: Catalogue['conciliation'] = {
     authority: 'l’autorità',
     addressCheck: 'la verifica dell’indirizzo dell’autorità',
     landlord: 'nome e indirizzo del locatore',
-    phoneNumber: 'il Suo numero di telefono',
+    phoneNumber: 'il suo numero di telefono',
     lease: 'una foto del contratto',
-    ownRequest: 'una foto della Sua richiesta',
+    ownRequest: 'una foto della sua richiesta',
   },
   routes: {
     recommended: 'Consigliato',
@@ -77,13 +78,13 @@ export const conciliation: Catalogue['conciliation'] = {
       'Con le copie le pagine sono troppe per il nostro invio. Rimuova delle foto oppure la stampi.',
   },
   authority: {
-    title: 'La Sua autorità',
+    title: 'La sua autorità',
     chooseTitle: 'Quale autorità?',
-    introduction: 'È competente l’autorità del luogo della Sua abitazione: {{town}}.',
-    suggested: 'Possibili per il Suo indirizzo',
+    introduction: 'È competente l’autorità del luogo della sua abitazione: {{town}}.',
+    suggested: 'Possibili per il suo indirizzo',
     others: 'Altre autorità',
     canton: 'Cantone',
-    unsure: 'In caso di dubbio, il Suo Comune Le dirà quale è competente.',
+    unsure: 'In caso di dubbio, il suo Comune le dirà quale è competente.',
     addressDate:
       'Dall’elenco dell’Ufficio federale delle abitazioni (stato: {{date}}). Un ufficio può aver traslocato nel frattempo.',
     addressCorrected: 'Ha corretto questo indirizzo.',
@@ -91,7 +92,6 @@ export const conciliation: Catalogue['conciliation'] = {
     flaggedText:
       'Le nostre fonti divergono. Lo confronti con il sito dell’autorità, poi lo confermi o lo corregga.',
     confirm: 'L’indirizzo è corretto',
-    correct: 'Correggi l’indirizzo',
     chooseOther: 'Scegli un’altra autorità',
     language: 'Lingua dell’istanza',
     languageText: 'La procedura si svolge nella lingua dell’autorità: {{language}}.',
@@ -99,9 +99,9 @@ export const conciliation: Catalogue['conciliation'] = {
   },
   parties: {
     title: 'Chi è coinvolto?',
-    phoneNumber: 'Il Suo numero di telefono',
-    phoneHint: 'Affinché l’autorità possa contattarLa. Figura su ogni esemplare.',
-    phoneMissing: 'Inserisca il Suo numero di telefono.',
+    phoneNumber: 'Il suo numero di telefono',
+    phoneHint: 'Affinché l’autorità possa contattarla. Figura su ogni esemplare.',
+    phoneMissing: 'Inserisca il suo numero di telefono.',
     phoneMalformed:
       'Inserisca il numero completo, ad esempio 079 123 45 67, oppure con + e il prefisso del Paese.',
     landlord: 'Locatore',
@@ -120,7 +120,7 @@ export const conciliation: Catalogue['conciliation'] = {
     groups: {
       lease: 'Contratto di locazione',
       rentNotice: 'Ultima modifica della pigione',
-      ownRequest: 'La Sua richiesta di riduzione',
+      ownRequest: 'La sua richiesta di riduzione',
       answer: 'Risposta del locatore',
     },
     required: 'Da 1 a {{maxCount}} pagine',
@@ -173,7 +173,7 @@ export const conciliation: Catalogue['conciliation'] = {
   },
   progress: {
     title: 'Udienza ed esito',
-    introduction: 'Ora tocca all’autorità: Le invia una citazione con la data.',
+    introduction: 'Ora tocca all’autorità: le invia una citazione con la data.',
     hearingDate: 'Data dell’udienza',
     hearingHint: 'Glielo ricorderemo prima.',
     removeHearing: 'Rimuovi la data',
@@ -198,7 +198,7 @@ export const conciliation: Catalogue['conciliation'] = {
     noAgreementText:
       'Può rivolgersi al giudice, di regola entro 30 giorni. Il termine figura nel documento dell’autorità. Senkli non lo controlla: chieda presto una consulenza.',
     kindMissing: 'Scelga l’esito.',
-    dateOutOfRange: 'Scelga una data tra la Sua richiesta e oggi.',
+    dateOutOfRange: 'Scelga una data tra la sua richiesta e oggi.',
     remove: 'Rimuovi l’esito',
   },
 };

@@ -38,7 +38,6 @@ export const send: Catalogue['send'] = {
     title: 'Pronta per l’invio',
     recipient: 'Destinatario',
     signers: 'Firmata da',
-    newRent: 'Nuova pigione netta',
     rentFrom: '{{rent}} dal {{date}}',
     registered: 'Raccomandata',
     registeredBenefit: '+\u00a0{{amount}} · Tracciamento e prova di recapito',
@@ -124,18 +123,20 @@ export const send: Catalogue['send'] = {
   },
   unavailable: {
     title: 'Ora non possiamo spedire questa lettera',
-    text: 'È incompleta, oppure il termine è troppo vicino. Il suo caso mostra che cosa può ancora fare.',
+    text: 'La situazione è cambiata, oppure il termine è troppo vicino. Il suo caso mostra che cosa può ancora fare.',
   },
   backToLetter: 'Torna alla lettera',
   backToCase: 'Torna al caso',
   correctAddress: 'Correggi l’indirizzo',
-  editFiling: 'Modifica l’istanza',
+  recipientIntroduction:
+    'Le prossime lettere vanno a questo indirizzo. I suoi termini non cambiano.',
+  editPhotos: 'Modifica le foto',
   chooseNextStep: 'Scegli il prossimo passo',
   reference: 'Riferimento {{reference}}',
   states: {
     unconfirmed: {
       title: 'Pagamento non confermato',
-      text: 'La lettera non è stata inviata. Parte appena arriva il suo pagamento.',
+      text: 'Se ha pagato, la lettera parte comunque. Altrimenti attende il suo pagamento.',
     },
     queued: {
       title: 'Affidata al partner postale',
@@ -179,7 +180,7 @@ export const send: Catalogue['send'] = {
     },
   },
   money: {
-    unconfirmed: 'Non è ancora arrivato alcun pagamento di {{amount}}',
+    unconfirmed: '{{amount}} non ancora confermati. Non paga mai due volte.',
     paid: '{{amount}} pagati',
     notRefundable: '{{amount}} pagati. Una lettera spedita non viene rimborsata.',
     refundPending: 'Il rimborso di {{amount}} è in corso',
@@ -203,7 +204,7 @@ export const send: Catalogue['send'] = {
       'La lettera pagata partirà comunque e non potremmo più ricordarle i termini. Può prima annullarla.',
     openPayment:
       'Un pagamento è ancora aperto. Se ha pagato, la lettera partirà comunque. Può prima annullarla.',
-    refundContinues: 'La lettera non parte. Il rimborso prosegue anche dopo l’eliminazione.',
+    refundContinues: 'Il rimborso prosegue anche dopo l’eliminazione.',
     confirm: 'Elimina il caso',
     confirmAnyway: 'Elimina comunque',
     keep: 'Conserva il caso',

@@ -7,12 +7,14 @@ import { useToday } from '../../hooks/app/useToday';
 import { useCancelOrder } from '../../hooks/send/useCancelOrder';
 import { useDeleteCase } from '../../hooks/send/useDeleteCase';
 import type { RentCase } from '../../utils/case/caseSchema';
+import { formatChf } from '../../utils/format/formatNumbers';
 import {
   getLetterState,
   getMoneyState,
   isCancellable,
   listNotableLetters,
 } from '../../utils/orders/notableLetters';
+import { formatOrderReference } from '../../utils/orders/orderState';
 
 interface DeleteCaseSheetProps {
   rentCase: RentCase;
@@ -26,6 +28,7 @@ export function DeleteCaseSheet({ rentCase, isVisible, onClose }: DeleteCaseShee
   const cancellation = useCancelOrder(rentCase.id);
   const letters = listNotableLetters(rentCase, useToday());
   const cancellableLetter = letters.find(isCancellable);
+  const unrefundedOrder = letters.find(({ order }) => order.refundStatus === 'failed')?.order;
   const isConfirmed = useRef(false);
 
   function confirmDeletion() {
@@ -74,6 +77,13 @@ export function DeleteCaseSheet({ rentCase, isVisible, onClose }: DeleteCaseShee
       )}
       {letters.some(({ order }) => getMoneyState(order) === 'refundPending') && (
         <Notice tone="success" text={t('send.delete.refundContinues')} />
+      )}
+      {unrefundedOrder && (
+        <Notice
+          tone="error"
+          title={t('send.reference', { reference: formatOrderReference(unrefundedOrder) })}
+          text={t('send.money.refundFailed', { amount: formatChf(unrefundedOrder.amountCents) })}
+        />
       )}
     </ConfirmSheet>
   );

@@ -10,9 +10,9 @@ import { withCase, type CaseScreenProps } from '../../navigation/withCase';
 function DraftPdf({ rentCase, route, navigation }: CaseScreenProps<'DraftPdf'>) {
   const { t } = useTranslation();
   const { letterKind: kind, isRegistered } = route.params;
-  // Fixed while open: on the next day the letter may no longer be available.
-  const [letterDate] = useState(useToday());
-  const { content, translation } = useLetterContent({ rentCase, kind, letterDate, isRegistered });
+  // Fixed while open: after midnight or a postal event the letter may no longer be buildable.
+  const [source] = useState({ rentCase, kind, letterDate: useToday(), isRegistered });
+  const { content, translation } = useLetterContent(source);
   return (
     <PdfReader
       title={t(`common.letterKinds.${kind}`)}

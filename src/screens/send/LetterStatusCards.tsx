@@ -48,38 +48,42 @@ function CancelLetterAction({ caseId, letter }: LetterActionsProps) {
 function LetterActions({ caseId, letter }: LetterActionsProps) {
   const { t } = useTranslation();
   const navigation = useNavigation<RootNavigation>();
-  const { letterId, idempotencyKey, kind } = letter;
+  const { idempotencyKey, kind } = letter;
   const state = getLetterState(letter);
 
+  // The open payment page may be for an outdated version. The preview reuses or replaces it.
   if (state === 'unconfirmed') {
     return (
       <LinkButton
         variant="secondary"
         label={t('send.payment.continue')}
-        onPress={() => navigation.navigate('Payment', { caseId, letterId })}
+        onPress={() => navigation.navigate('Preview', { caseId, letterKind: kind })}
       />
     );
   }
-  if (state === 'queued') {
-    return (
-      <>
+  const hasFailed = state === 'failed' || state === 'timedOut';
+  // A failed filing is printed from its own screen, which asks for signatures in ink.
+  const isPrintOffered = state === 'queued' || (hasFailed && kind !== 'conciliation');
+  // The next step for a request is the main button of Case Detail.
+  const isNextStepOffered = kind !== 'request' && state !== 'queued' && state !== 'cancelling';
+  return (
+    <>
+      {isNextStepOffered && (
+        <LinkButton
+          variant="secondary"
+          label={t('send.chooseNextStep')}
+          onPress={() => navigation.navigate('FollowUp', { caseId })}
+        />
+      )}
+      {isPrintOffered && (
         <LinkButton
           variant="secondary"
           label={t('send.pdf.shareOrPrint')}
           onPress={() => navigation.navigate('LetterPdf', { caseId, idempotencyKey })}
         />
-        <CancelLetterAction caseId={caseId} letter={letter} />
-      </>
-    );
-  }
-  // The next step for a request is the main button of Case Detail.
-  if (state === 'cancelling' || kind === 'request') return null;
-  return (
-    <LinkButton
-      variant="secondary"
-      label={t('send.chooseNextStep')}
-      onPress={() => navigation.navigate('FollowUp', { caseId })}
-    />
+      )}
+      {state === 'queued' && <CancelLetterAction caseId={caseId} letter={letter} />}
+    </>
   );
 }
 

@@ -7,9 +7,9 @@ import { SwitchRow } from '../../components/ui/SwitchRow';
 import type { useMailClass } from '../../hooks/send/useMailClass';
 import { useFormat } from '../../locales/useFormat';
 import type { RootNavigation } from '../../navigation/Stack';
-import { formatAddressLines } from '../../utils/address/formatAddress';
 import type { RentCase } from '../../utils/case/caseSchema';
 import { formatAmount, formatChf } from '../../utils/format/formatNumbers';
+import { formatRecipientLines } from '../../utils/letters/addressWindow';
 import type { LetterContent } from '../../utils/letters/LetterContent';
 import { REGISTERED_MAIL_PRICE_CENTS } from '../../utils/prices';
 
@@ -26,36 +26,32 @@ export function LetterSummary({ rentCase, content, mailClass }: LetterSummaryPro
   const { kind, recipientAddress, signers } = content;
   const claim = kind === 'request' ? rentCase.signedTerms?.claim : undefined;
   const params = { caseId: rentCase.id };
+  const signerNames = signers.map(({ name }) => name).join(', ');
 
-  // A reminder and a document request repeat the parties of the request, which cannot change.
-  const changeParties = {
-    request: () => navigation.popTo('Parties', params),
-    conciliation: () => navigation.popTo('Conciliation', params),
-    reminder: undefined,
-    docRequest: undefined,
-  }[kind];
+  function changeRecipient() {
+    if (kind === 'request') navigation.popTo('Parties', params);
+    else if (kind === 'conciliation') navigation.popTo('Conciliation', params);
+    else navigation.navigate('Recipient', params);
+  }
 
   return (
     <RowCard>
       <SummaryRow
         label={t('send.preview.recipient')}
-        value={[recipientAddress.name, ...formatAddressLines(recipientAddress)].join(', ')}
-        onChange={changeParties}
+        value={formatRecipientLines(recipientAddress).join(', ')}
+        onChange={changeRecipient}
       />
-      <SummaryRow
-        label={t('send.preview.signers')}
-        value={signers.map(({ name }) => name).join(', ')}
-        onChange={changeParties}
-      />
-      {claim && (
+      {claim ? (
         <SummaryRow
-          label={t('send.preview.newRent')}
+          label={`${t('send.preview.signers')} ${signerNames}`}
           value={t('send.preview.rentFrom', {
             rent: formatChf(claim.newRentCents),
             date: formatDate(claim.effectiveDate),
           })}
           onChange={() => navigation.popTo('Result', params)}
         />
+      ) : (
+        <SummaryRow label={t('send.preview.signers')} value={signerNames} />
       )}
       {mailClass.isRequired ? (
         <ListRow

@@ -10,7 +10,6 @@ import { PriceCard } from '../../components/send/PriceCard';
 import { SendProblemView } from '../../components/send/SendProblemView';
 import { Button } from '../../components/ui/Button';
 import { StatusView } from '../../components/ui/StatusView';
-import { useToday } from '../../hooks/app/useToday';
 import { useLetterContent } from '../../hooks/send/useLetterContent';
 import { useMailClass } from '../../hooks/send/useMailClass';
 import { usePayAndSend } from '../../hooks/send/usePayAndSend';
@@ -19,6 +18,7 @@ import { useDraftPdf } from '../../hooks/send/usePdf';
 import type { RootNavigation } from '../../navigation/Stack';
 import { getWizardHeaderProps } from '../../navigation/wizardNavigation';
 import type { RentCase } from '../../utils/case/caseSchema';
+import type { IsoDate } from '../../utils/dates/isoDate';
 import { formatChf } from '../../utils/format/formatNumbers';
 import { findOrderedVersion } from '../../utils/orders/letterVersions';
 import { calculateOrderPrice, type LetterKind } from '../../utils/prices';
@@ -31,16 +31,18 @@ interface PayAndSendProps {
   rentCase: RentCase;
   kind: LetterKind;
   letterId: string;
+  /** The day for which the letter was found ready. On a later one it may not be buildable. */
+  today: IsoDate;
 }
 
 /** The preview of a letter that is ready, and the states between it and the payment page. */
-export function PayAndSend({ rentCase, kind, letterId }: PayAndSendProps) {
+export function PayAndSend({ rentCase, kind, letterId, today }: PayAndSendProps) {
   const { t } = useTranslation();
   const navigation = useNavigation<RootNavigation>();
   const caseId = rentCase.id;
   const mailClass = useMailClass(rentCase, kind);
   const { isRegistered } = mailClass;
-  const { content } = useLetterContent({ rentCase, kind, letterDate: useToday(), isRegistered });
+  const { content } = useLetterContent({ rentCase, kind, letterDate: today, isRegistered });
   const pdf = useDraftPdf(caseId, content);
   const openPaymentPage = useOpenPaymentPage();
   const { isPreparing, problem, dismissProblem, startPayAndSend } = usePayAndSend(
@@ -71,7 +73,7 @@ export function PayAndSend({ rentCase, kind, letterId }: PayAndSendProps) {
     return (
       <Screen
         header={header}
-        footer={<ProblemActions rentCase={rentCase} kind={kind} problem={problem} {...actions} />}
+        footer={<ProblemActions caseId={caseId} kind={kind} problem={problem} {...actions} />}
       >
         <SendProblemView problem={problem} isPaymentPossible={isPaymentPossible} />
       </Screen>

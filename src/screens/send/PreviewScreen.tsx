@@ -6,6 +6,7 @@ import { Header } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
 import { Button } from '../../components/ui/Button';
 import { StatusView } from '../../components/ui/StatusView';
+import { useToday } from '../../hooks/app/useToday';
 import { useLeaveWhenPaid } from '../../hooks/send/usePaymentPage';
 import { useSendReadiness } from '../../hooks/send/useSendReadiness';
 import { resetToCase } from '../../navigation/resetToCase';
@@ -20,19 +21,21 @@ function Preview({ rentCase, route, navigation }: CaseScreenProps<'Preview'>) {
   // Fixed while this screen is open: a payment that is confirmed meanwhile must not start a new id.
   const [letterId] = useState(() => getCurrentLetterId(rentCase, letterKind));
   const isPaid = useLeaveWhenPaid(rentCase, letterId);
-  const readiness = useSendReadiness(rentCase, letterKind);
+  const today = useToday();
+  const readiness = useSendReadiness(rentCase, letterKind, today);
+  const signingRoute = letterKind === 'conciliation' ? 'ConciliationSignatures' : 'Signatures';
 
   useFocusEffect(
     useCallback(() => {
       if (isPaid) return;
       if (readiness === 'noClaim') navigation.popTo('Result', { caseId });
-      if (readiness === 'unsigned') navigation.popTo('Signatures', { caseId });
-    }, [caseId, isPaid, navigation, readiness]),
+      if (readiness === 'unsigned') navigation.popTo(signingRoute, { caseId });
+    }, [caseId, isPaid, navigation, readiness, signingRoute]),
   );
 
   if (isPaid) return null;
   if (readiness === 'ready') {
-    return <PayAndSend rentCase={rentCase} kind={letterKind} letterId={letterId} />;
+    return <PayAndSend rentCase={rentCase} kind={letterKind} letterId={letterId} today={today} />;
   }
   if (readiness !== 'unavailable') return null;
   return (

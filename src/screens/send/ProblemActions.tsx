@@ -2,12 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/ui/Button';
 import type { RootNavigation } from '../../navigation/Stack';
-import type { RentCase } from '../../utils/case/caseSchema';
 import type { SendProblem } from '../../utils/orders/sendProblem';
 import type { LetterKind } from '../../utils/prices';
 
 interface ProblemActionsProps {
-  rentCase: RentCase;
+  caseId: string;
   kind: LetterKind;
   problem: SendProblem;
   onRetry: () => void;
@@ -15,26 +14,29 @@ interface ProblemActionsProps {
 }
 
 /** Leads to the correction where the tenant can make one, and otherwise offers a retry. */
-export function ProblemActions({
-  rentCase,
-  kind,
-  problem,
-  onRetry,
-  onDismiss,
-}: ProblemActionsProps) {
+export function ProblemActions({ caseId, kind, problem, onRetry, onDismiss }: ProblemActionsProps) {
   const { t } = useTranslation();
   const navigation = useNavigation<RootNavigation>();
-  const caseId = rentCase.id;
-  const arePartiesEditable = kind === 'request' || rentCase.selfSentRequest !== null;
+
+  // The step returns to the filing's overview, because an edit can invalidate the signatures.
+  function openFilingStep(routeName: 'ConciliationAddress' | 'ConciliationPhotos') {
+    navigation.popTo('Conciliation', { caseId });
+    navigation.navigate(routeName, { caseId });
+  }
+
+  function openAddressForm() {
+    if (kind === 'request') return navigation.popTo('Parties', { caseId, isAddressRejected: true });
+    if (kind === 'conciliation') return openFilingStep('ConciliationAddress');
+    navigation.navigate('Recipient', { caseId });
+    onDismiss();
+  }
 
   function getPrimaryAction() {
-    if (kind === 'conciliation' && (problem === 'addressRejected' || problem === 'tooLarge')) {
-      const onPress = () => navigation.popTo('Conciliation', { caseId });
-      return { label: t('send.editFiling'), onPress };
+    if (problem === 'addressRejected') {
+      return { label: t('send.correctAddress'), onPress: openAddressForm };
     }
-    if (problem === 'addressRejected' && arePartiesEditable) {
-      const onPress = () => navigation.popTo('Parties', { caseId, isAddressRejected: true });
-      return { label: t('send.correctAddress'), onPress };
+    if (problem === 'tooLarge' && kind === 'conciliation') {
+      return { label: t('send.editPhotos'), onPress: () => openFilingStep('ConciliationPhotos') };
     }
     return { label: t('common.retry'), onPress: onRetry };
   }

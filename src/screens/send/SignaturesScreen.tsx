@@ -1,14 +1,10 @@
 import { useFocusEffect } from '@react-navigation/native';
 import isEqual from 'fast-deep-equal';
-import { useCallback, useRef, useState } from 'react';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ErrorSummary } from '../../components/form/ErrorSummary';
-import { Screen, type ScreenScrollView } from '../../components/layout/Screen';
 import { WizardHeader } from '../../components/layout/WizardHeader';
 import { ChangedFiguresNotice } from '../../components/send/ChangedFiguresNotice';
-import { SignatureList } from '../../components/signature/SignatureList';
-import { AppText } from '../../components/ui/AppText';
-import { Button } from '../../components/ui/Button';
+import { SigningForm } from '../../components/signature/SigningForm';
 import { Notice } from '../../components/ui/Notice';
 import { useRequestSigning } from '../../hooks/send/useRequestSigning';
 import { useFormat } from '../../locales/useFormat';
@@ -20,9 +16,6 @@ function Signatures({ rentCase, navigation }: CaseScreenProps<'Signatures'>) {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
   const { terms, outdatedTerms, changeSignature } = useRequestSigning(rentCase);
-  const [submitCount, setSubmitCount] = useState(0);
-  const [isDrawing, setIsDrawing] = useState(false);
-  const scrollViewRef = useRef<ScreenScrollView>(null);
   const caseId = rentCase.id;
 
   const hasClaim = terms !== null;
@@ -34,49 +27,29 @@ function Signatures({ rentCase, navigation }: CaseScreenProps<'Signatures'>) {
   if (!terms) return null;
 
   const { parties, claim, signatures } = terms;
-  const missingNames = parties.tenantNames.filter((_name, index) => !signatures[index]);
-  const errors = missingNames.map((name) => ({ message: t('send.signatures.missing', { name }) }));
-
-  function continueWizard() {
-    setSubmitCount(missingNames.length > 0 ? submitCount + 1 : 0);
-    if (missingNames.length === 0) openWizardStep(rentCase, 'Preview');
-  }
-
+  const termsText = t('send.signatures.terms', {
+    rent: formatChf(claim.newRentCents),
+    date: formatDate(claim.effectiveDate),
+  });
   return (
-    <Screen
+    <SigningForm
       header={<WizardHeader {...getWizardHeaderProps(rentCase, 'Signatures')} />}
       title={t('send.signatures.title')}
       introduction={t('send.signatures.introduction', { count: parties.tenantNames.length })}
-      footer={<Button label={t('common.next')} onPress={continueWizard} />}
-      isScrollEnabled={!isDrawing}
-      scrollViewRef={scrollViewRef}
-    >
-      <ErrorSummary
-        errors={submitCount > 0 ? errors : []}
-        submitCount={submitCount}
-        scrollViewRef={scrollViewRef}
-      />
-      {outdatedTerms &&
+      notice={
+        outdatedTerms &&
         (isEqual(outdatedTerms.claim, claim) ? (
           <Notice tone="warning" text={t('send.changed.parties')} />
         ) : (
           <ChangedFiguresNotice signedClaim={outdatedTerms.claim} currentClaim={claim} />
-        ))}
-      <SignatureList
-        names={parties.tenantNames}
-        signatures={signatures}
-        isMissingShown={submitCount > 0}
-        onChange={changeSignature}
-        onDrawingChange={setIsDrawing}
-      />
-      <AppText variant="secondary" color="textSecondary">
-        {t('send.signatures.terms', {
-          rent: formatChf(claim.newRentCents),
-          date: formatDate(claim.effectiveDate),
-        })}{' '}
-        {t('send.signatures.legalNote')}
-      </AppText>
-    </Screen>
+        ))
+      }
+      note={`${termsText} ${t('send.signatures.legalNote')}`}
+      names={parties.tenantNames}
+      signatures={signatures}
+      onChange={changeSignature}
+      onComplete={() => openWizardStep(rentCase, 'Preview')}
+    />
   );
 }
 

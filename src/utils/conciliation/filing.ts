@@ -1,5 +1,5 @@
 import type { NamedAddress } from '../address/addressSchema';
-import { findActiveLetter, getRequestTerms, isActiveLetter } from '../case/caseLetters';
+import { findActiveLetter, isActiveLetter } from '../case/caseLetters';
 import type { RentCase } from '../case/caseSchema';
 import {
   createEmptyConciliation,
@@ -11,6 +11,7 @@ import {
 import type { Parties } from '../case/partiesSchema';
 import type { SignedTerms } from '../case/signatureSchema';
 import type { IsoDate } from '../dates/isoDate';
+import { getFollowUpTerms } from '../letters/followUpTerms';
 import type { LetterKind } from '../prices';
 import { findAuthorities, selectAuthority } from './authorities';
 import { getGroupPhotos } from './photos';
@@ -79,7 +80,7 @@ function listEnclosures(rentCase: RentCase, allPhotos: Photo[]): Enclosure[] {
 
 /** Throws if the case has no signed request. */
 export function getFiling(rentCase: RentCase): Filing {
-  const terms = getRequestTerms(rentCase);
+  const terms = getFollowUpTerms(rentCase);
   if (!terms) throw new TypeError(`Case ${rentCase.id} has no signed terms to file`);
   const conciliation = rentCase.conciliation ?? createEmptyConciliation();
   const { nonSigningTenant } = conciliation;

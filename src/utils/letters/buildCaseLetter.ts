@@ -1,4 +1,3 @@
-import { getRequestTerms } from '../case/caseLetters';
 import type { RentCase } from '../case/caseSchema';
 import { getFilingSignatures } from '../conciliation/filingSignatures';
 import type { LetterKind } from '../prices';
@@ -6,19 +5,20 @@ import { buildConciliationLetter } from './buildConciliationLetter';
 import { buildDocRequestLetter } from './buildDocRequestLetter';
 import { buildReminderLetter } from './buildReminderLetter';
 import { buildRequestLetter } from './buildRequestLetter';
+import { getFollowUpTerms } from './followUpTerms';
 import type { LetterContent } from './LetterContent';
 import { createLetterContext, type LetterOptions } from './letterContext';
 
 /**
  * Builds the letter of `kind` as it is mailed. A request reads `rentCase.signedTerms`; follow-ups
- * read the terms of the request that was sent. Throws if the case has no such terms.
+ * read `getFollowUpTerms`. Throws if the case has no such terms.
  */
 export function buildCaseLetter({
   rentCase,
   kind,
   ...options
 }: LetterOptions & { rentCase: RentCase; kind: LetterKind }): LetterContent {
-  const terms = kind === 'request' ? rentCase.signedTerms : getRequestTerms(rentCase);
+  const terms = kind === 'request' ? rentCase.signedTerms : getFollowUpTerms(rentCase);
   if (!terms) throw new TypeError(`Case ${rentCase.id} has no signed terms for a ${kind} letter`);
   switch (kind) {
     case 'request':

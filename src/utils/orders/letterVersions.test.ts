@@ -52,6 +52,29 @@ describe('applyOrder', () => {
     });
   });
 
+  test('keeps a corrected recipient when a paid request moves on', () => {
+    const parties = createParties({
+      landlord: { ...createParties().landlord, street: 'Neugasse' },
+    });
+    const rentCase = createSignedCase({ parties, letters: [createLetter()] });
+
+    const order = createOrder({ ...deliveredOrderState, revision: 6 });
+
+    expect(applyOrder(rentCase, order).parties).toEqual(parties);
+  });
+
+  test.each([
+    { paymentStatus: 'pending', expectedUrl: pendingOrderState.checkoutUrl },
+    { paymentStatus: 'failed', expectedUrl: null },
+  ])(
+    'a $paymentStatus order without checkoutUrl stores $expectedUrl',
+    ({ paymentStatus, expectedUrl }) => {
+      const order = { ...olderVersion.order, paymentStatus, checkoutUrl: null, revision: 6 };
+
+      expect(applyOrder(editedCase, order).letters[0].order.checkoutUrl).toBe(expectedUrl);
+    },
+  );
+
   test('leaves other letters untouched', () => {
     const reminder = createLetter({ kind: 'reminder', order: null });
     const rentCase = createSignedCase({ letters: [reminder, createLetter()] });

@@ -42,6 +42,15 @@ export function findOrderedVersion(
 }
 
 /**
+ * The server withholds `checkoutUrl` as soon as it starts to close a page, before it knows whether
+ * that page was paid. The phone keeps it until then, as its record that a charge is possible.
+ */
+function keepCheckoutUrl(order: Order, storedOrder: Order | null): Order {
+  if (order.paymentStatus !== 'pending' || order.checkoutUrl) return order;
+  return { ...order, checkoutUrl: storedOrder?.checkoutUrl ?? null };
+}
+
+/**
  * Stores `order` with the version that it pays for, unless a newer revision is stored. It drops
  * the unpaid versions that can no longer be paid: all of them once one is paid, and otherwise
  * the older ones, whose payment pages the server expired before it created `order`.
@@ -54,7 +63,9 @@ export function applyOrder(rentCase: RentCase, order: Order): RentCase {
   if (!orderedLetter) return rentCase;
 
   const isNewer = order.revision > (orderedLetter.order?.revision ?? -1);
-  const updatedLetter = isNewer ? { ...orderedLetter, order } : orderedLetter;
+  const updatedLetter = isNewer
+    ? { ...orderedLetter, order: keepCheckoutUrl(order, orderedLetter.order) }
+    : orderedLetter;
   const isObsolete = (letter: Letter, index: number) =>
     letter.letterId === updatedLetter.letterId &&
     !isPaidLetter(letter) &&
@@ -65,7 +76,8 @@ export function applyOrder(rentCase: RentCase, order: Order): RentCase {
   if (!isNewer && letters.length === rentCase.letters.length) return rentCase;
 
   // The tenant may have edited the case after opening the page on which this version was paid.
-  const paidTerms = isActiveLetter(updatedLetter) ? updatedLetter.signedTerms : null;
+  const isNewlyPaid = isActiveLetter(updatedLetter) && !isPaidLetter(orderedLetter);
+  const paidTerms = isNewlyPaid ? updatedLetter.signedTerms : null;
   return paidTerms
     ? { ...rentCase, letters, signedTerms: paidTerms, parties: paidTerms.parties }
     : { ...rentCase, letters };

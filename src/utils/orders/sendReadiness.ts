@@ -5,24 +5,26 @@ import { getFiling } from '../conciliation/filing';
 import { canMailConciliation, listMissingItems } from '../conciliation/filingRules';
 import { getFilingSignatures } from '../conciliation/filingSignatures';
 import type { IsoDate } from '../dates/isoDate';
-import { calculateReminderFinalDate } from '../letters/reminderFinalDate';
 import type { OfficialData } from '../officialData/officialDataSchema';
 import type { LetterKind } from '../prices';
+import { findFollowUpObstacle, type FollowUpKind } from '../progress/followUps';
 import { getCurrentTerms, isFullySigned } from '../signature/signedTerms';
 
-/** `noClaim` and `unsigned` name the wizard step to return to. `unavailable` is for follow-ups. */
+/** `noClaim` and `unsigned` name the step to return to. `unavailable` is for follow-ups. */
 export type SendReadiness = 'ready' | 'noClaim' | 'unsigned' | 'unavailable';
 
-function canSendFollowUp(rentCase: RentCase, kind: LetterKind, today: IsoDate): boolean {
+function getFollowUpReadiness(
+  rentCase: RentCase,
+  kind: FollowUpKind,
+  today: IsoDate,
+): SendReadiness {
   const deadlines = getCaseDeadlines(rentCase);
-  if (!deadlines || !isFullySigned(getRequestTerms(rentCase))) return false;
-  if (kind === 'reminder') return calculateReminderFinalDate(deadlines, today) !== null;
-  if (kind !== 'conciliation') return true;
-  return (
-    canMailConciliation(rentCase, today) &&
-    listMissingItems(getFiling(rentCase)).length === 0 &&
-    !getFilingSignatures(rentCase).includes(null)
-  );
+  if (!deadlines || !isFullySigned(getRequestTerms(rentCase))) return 'unavailable';
+  if (findFollowUpObstacle(kind, { rentCase, deadlines, today })) return 'unavailable';
+  if (kind !== 'conciliation') return 'ready';
+  const isComplete = listMissingItems(getFiling(rentCase)).length === 0;
+  if (!isComplete || !canMailConciliation(rentCase, today)) return 'unavailable';
+  return getFilingSignatures(rentCase).includes(null) ? 'unsigned' : 'ready';
 }
 
 /** Decides whether a letter of `kind`, built from the case as it is, may be sold `today`. */
@@ -32,7 +34,7 @@ export function getSendReadiness(
   officialData: OfficialData,
   today: IsoDate,
 ): SendReadiness {
-  if (kind !== 'request') return canSendFollowUp(rentCase, kind, today) ? 'ready' : 'unavailable';
+  if (kind !== 'request') return getFollowUpReadiness(rentCase, kind, today);
   const terms = getCurrentTerms(rentCase, officialData, today);
   if (!terms) return 'noClaim';
   return isFullySigned(terms) ? 'ready' : 'unsigned';

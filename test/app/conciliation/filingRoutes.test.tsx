@@ -68,6 +68,23 @@ test('Pay & Send asks every tenant to sign anew before the preview', async () =>
   expect(await screen.findByRole('button', { name: sendLabel })).toBeOnTheScreen();
 });
 
+test('a rejected address of the authority leads to its fields and back to the filing', async () => {
+  const platform = await openFiling(createFilingCase());
+  platform.serverApi.draftRejection = 'addressRejected';
+  await addPages(platform, 'lease', 1);
+  await pressButton(sendLabel);
+  await addSignature(0);
+  await addSignature(1);
+  await pressButton('Next');
+  await pressButton(sendLabel);
+
+  await pressButton('Correct the address');
+  expect(getCurrentRouteName()).toBe('ConciliationAddress');
+
+  await pressButton('Save');
+  expect(getCurrentRouteName()).toBe('Conciliation');
+});
+
 test('a self-sent request has to be photographed before Senkli mails the filing', async () => {
   const selfSentRequest = { sentDate: '2027-01-11', isRegistered: false, deliveredDate: null };
   const { conciliation } = createFilingCase({ photos });
@@ -108,7 +125,7 @@ test('a paid filing is not sold a second time', async () => {
     ...rentCase,
     letters: [...rentCase.letters, createLetter({ kind: 'conciliation' })],
   });
-  expect(screen.getByText(/You have paid for this request/)).toBeOnTheScreen();
+  expect(screen.getByText(/posts the request that you paid for/)).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: sendLabel })).toBeNull();
 });
 

@@ -42,6 +42,15 @@ test('a refunded request is sent again under a new letter id', async () => {
   ]);
 });
 
+test('a failed letter can be printed to post it by hand', async () => {
+  const { sharing } = await openCase({ ...failedState, refundStatus: 'refunded' });
+
+  await pressButton('Share or print');
+  await pressButton('Print');
+
+  expect(sharing.printPdf).toHaveBeenCalledTimes(1);
+});
+
 test('a queued letter can be cancelled for a refund', async () => {
   await openCase();
 
@@ -117,6 +126,16 @@ test('deleting a case with a queued letter warns that it still goes out', async 
 
   expect(screen.getByText(/Your paid letter will still go out/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Delete anyway' })).toBeOnTheScreen();
+});
+
+test('deleting a case with a failed refund shows the reference first', async () => {
+  await openCase({ ...failedState, refundStatus: 'failed', paymentId: 'payment-7f3a91c4' });
+
+  await openDeleteSheet();
+
+  expect(screen.getAllByText('Reference 7F3A91C4', { includeHiddenElements: true })).toHaveLength(
+    2,
+  );
 });
 
 test('deleting a case removes its record and files and returns to Home', async () => {

@@ -1,5 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { createDeliveredCase } from '../../fixtures/caseFixtures';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { createDeliveredCase, createSignedCase } from '../../fixtures/caseFixtures';
 import {
   flushEffects,
   openScreen,
@@ -144,6 +144,16 @@ test('an unpaid letter is rebuilt with the date of a new day', async () => {
 
   const [{ letters }] = await readStoredCases(platform);
   expect(letters.map((letter) => letter.letterDate)).toEqual(['2027-01-11']);
+});
+
+test('a preview left open past the send-by date asks for new signatures', async () => {
+  const platform = await renderApp({ cases: [createSignedCase()], now: '2027-01-26T22:59:00Z' });
+  await openPreview(platform);
+
+  act(() => platform.clock.setNow('2027-01-26T23:00:00Z'));
+
+  await waitForRoute('Signatures');
+  expect(screen.getByText('1 May 2027 → 1 June 2027')).toBeOnTheScreen();
 });
 
 test('a reminder that is paid while its preview is open is not sold again', async () => {

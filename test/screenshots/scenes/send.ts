@@ -110,6 +110,12 @@ defineScenes([
     cases: [createDeliveredCase()],
     route: { name: 'Preview', params: { caseId, letterKind: 'reminder' } },
   },
+  {
+    name: 'recipient',
+    date: '2027-02-12',
+    cases: [createDeliveredCase()],
+    route: { name: 'Recipient', params: { caseId } },
+  },
   { name: 'draft-pdf', cases: [createSignedCase()], route: draftPdf },
   {
     name: 'draft-translation',
