@@ -49,6 +49,7 @@ export function OfferComparisonCard({ claim, offer }: { claim: Claim; offer: Off
   const { t } = useTranslation();
   const comparison = compareOffer(claim, offer);
   const { monthlyGapCents, delayMonthCount, impliedCostPercentPerYear } = comparison;
+  const isGapShown = monthlyGapCents > 0 || delayMonthCount === 0;
   return (
     <>
       <HeroCard gap={16} style={styles.columns}>
@@ -68,12 +69,19 @@ export function OfferComparisonCard({ claim, offer }: { claim: Claim; offer: Off
         <Notice tone="success" text={t('cases.answer.offer.claimMet')} />
       ) : (
         <RowCard>
-          <ValueRow label={t('cases.answer.offer.monthlyGap')} value={formatChf(monthlyGapCents)} />
-          <ValueRow
-            label={t('cases.answer.offer.yearlyGap')}
-            value={formatChf(comparison.yearlyGapCents)}
-            isEmphasized
-          />
+          {isGapShown && (
+            <ValueRow
+              label={t('cases.answer.offer.monthlyGap')}
+              value={formatChf(monthlyGapCents)}
+            />
+          )}
+          {isGapShown && (
+            <ValueRow
+              label={t('cases.answer.offer.yearlyGap')}
+              value={formatChf(comparison.yearlyGapCents)}
+              isEmphasized
+            />
+          )}
           {delayMonthCount > 0 && (
             <ValueRow
               label={t('cases.answer.offer.delay', { count: delayMonthCount })}

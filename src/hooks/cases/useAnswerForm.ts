@@ -8,6 +8,7 @@ import {
   type AnswerSubmission,
 } from '../../utils/answers/answerForm';
 import { recordAnswer } from '../../utils/answers/recordAnswer';
+import { ANSWER_FORM_NAME } from '../../utils/answers/unsavedAnswer';
 import type { RentCase } from '../../utils/case/caseSchema';
 import type { IsoDate } from '../../utils/dates/isoDate';
 import { getPreviousRentCents, getRequestedRent } from '../../utils/progress/agreedRent';
@@ -25,7 +26,7 @@ export function useAnswerForm(rentCase: RentCase, sentDate: IsoDate) {
   });
   const { form, saveSubmission } = useDraftForm({
     rentCase,
-    formName: 'answer',
+    formName: ANSWER_FORM_NAME,
     defaultValues: getAnswerFormValues(rentCase),
     resolver: valibotResolver(schema),
   });

@@ -1,6 +1,7 @@
 import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { recordSelfSentRequest } from '../../utils/answers/recordSelfSentRequest';
 import {
   createSelfSentFormSchema,
   type SelfSentFormError,
@@ -11,6 +12,7 @@ import { useReportedWrite } from '../app/useReportedWrite';
 import { useServices } from '../app/useServices';
 import { useToday } from '../app/useToday';
 import { useFormValues } from '../app/useFormValues';
+import { useOfficialData } from '../officialData/useOfficialData';
 
 const emptyValues: SelfSentFormValues = { sentDate: null, isRegistered: null, deliveredDate: null };
 
@@ -19,7 +21,9 @@ export function useSelfSentForm(rentCase: RentCase | undefined) {
   const { t } = useTranslation();
   const { caseStore, clock, cryptography } = useServices();
   const reportWrite = useReportedWrite();
-  const schema = createSelfSentFormSchema(useToday(), rentCase?.answer?.receivedDate ?? null);
+  const officialData = useOfficialData();
+  const today = useToday();
+  const schema = createSelfSentFormSchema(today, rentCase?.answer?.receivedDate ?? null);
   const form = useForm({
     defaultValues: rentCase?.selfSentRequest ?? emptyValues,
     resolver: valibotResolver(schema),
@@ -35,7 +39,9 @@ export function useSelfSentForm(rentCase: RentCase | undefined) {
     return form.handleSubmit(async (selfSentRequest) => {
       const caseId = rentCase?.id ?? cryptography.createUuid();
       const write = rentCase
-        ? caseStore.updateCase(caseId, (storedCase) => ({ ...storedCase, selfSentRequest }))
+        ? caseStore.updateCase(caseId, (storedCase) =>
+            recordSelfSentRequest(storedCase, selfSentRequest, officialData, today),
+          )
         : caseStore.addCase({ ...createEmptyCase(caseId, clock.getNow()), selfSentRequest });
       if (await reportWrite(write)) onSaved(caseId);
     })();

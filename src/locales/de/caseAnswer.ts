@@ -121,6 +121,7 @@ export const caseAnswer: Catalogue['cases']['answer'] = {
     detailsMissing:
       'Ergänzen Sie Ihren Mietvertrag und unterschreiben Sie, um das Angebot neben Ihrem Anspruch zu sehen.',
     keepClaim: 'Am Anspruch festhalten',
+    saveOnly: 'Speichern, ohne anzunehmen',
     accept: 'Angebot annehmen',
     acceptTitle: 'Dieses Angebot annehmen?',
     acceptText:

@@ -16,19 +16,19 @@ export const caseStatuses: Catalogue['cases']['statuses'] = {
   },
   failed: {
     badge: 'Versand gescheitert',
-    nextStep: 'Sie sind am Zug: Senden Sie es erneut.',
+    nextStep: 'Sie sind am Zug: Senden Sie das Begehren erneut.',
   },
   cancelled: {
     badge: 'Storniert',
-    nextStep: 'Sie können es ändern und erneut senden.',
+    nextStep: 'Sie können das Begehren ändern und erneut senden.',
   },
   returnedWrongAddress: {
     badge: 'Falsche Adresse',
     nextStep: 'Sie sind am Zug: Senden Sie ein neues Begehren.',
   },
   queued: {
-    badge: 'Im Druckauftrag',
-    nextStep: 'Unser Postpartner ist am Zug.',
+    badge: 'Wird gedruckt',
+    nextStep: 'Unser Versand\u00adpartner ist am Zug.',
   },
   handedOver: {
     badge: 'Bei der Post',
@@ -73,9 +73,9 @@ export const caseStatuses: Catalogue['cases']['statuses'] = {
       'Nur dieses Begehren ist verfallen. Sie können auf den nächsten Kündigungs\u00adtermin ein neues senden.',
   },
   filingQueued: {
-    badge: 'Gesuch im Druckauftrag',
+    badge: 'Gesuch wird gedruckt',
     nextStep:
-      'Unser Postpartner ist am Zug. Ihr Gesuch zählt, sobald es bei der Post ist. Wir melden uns dann.',
+      'Unser Versand\u00adpartner ist am Zug. Ihr Gesuch zählt, sobald es bei der Post ist. Wir melden uns dann.',
   },
   filed: {
     badge: 'Gesuch eingereicht',
@@ -111,10 +111,11 @@ export const caseStatuses: Catalogue['cases']['statuses'] = {
   },
   replaced: {
     badge: 'Ersetzt',
-    nextStep: 'Sie haben ein neues Begehren begonnen. In diesem Fall bleiben die früheren Briefe.',
+    nextStep:
+      'Sie haben ein neues Begehren begonnen. Die früheren Briefe bleiben hier gespeichert.',
   },
   closed: {
-    badge: 'Abgeschlossen',
+    badge: 'Abge\u00adschlossen',
     nextStep:
       'Sie erhalten zu diesem Fall keine Erinnerungen. Die Briefe bleiben auf diesem Telefon.',
   },

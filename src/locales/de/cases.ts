@@ -44,15 +44,30 @@ export const cases: Catalogue['cases'] = {
       recordFiling: 'Ich habe die Schlichtung beantragt',
       recordSelfSent: 'Ich habe es selbst gesendet',
       editSelfSent: 'Angaben zum Versand ändern',
+      editLease: 'Angaben zum Mietvertrag ändern',
+      editParties: 'Namen und Adressen ändern',
       openHelp: 'Hilfe',
       closeCase: 'Fall abschliessen',
       deleteCase: 'Fall löschen',
     },
     answerQuestion: 'Ist eine Antwort eingetroffen?',
     answerQuestionText: 'Eine Ablehnung oder eine teilweise Zusage verkürzt Ihre Frist.',
-    followUpQuestion: 'Noch immer keine Antwort?',
-    followUpQuestionText: 'Ihr Erinnerungs\u00adbrief ist bereit, Sie müssen nichts eingeben.',
-    sendReminder: 'Erinnerung senden',
+    unsavedAnswer: 'Die Antwort ist nicht gespeichert',
+    unsavedAnswerText: 'Mit ihr ist Ihr letzter Tag für die Schlichtung der {{date}}.',
+    reviewAnswer: 'Prüfen und speichern',
+    discardAnswer: 'Verwerfen',
+    followUpPrompts: {
+      reminder: {
+        title: 'Noch immer keine Antwort?',
+        text: 'Ihr Erinnerungs\u00adbrief ist bereit, Sie müssen nichts eingeben.',
+        action: 'Erinnerung senden',
+      },
+      conciliation: {
+        title: 'Zeit für die Schlichtung',
+        text: 'Sie ist kostenlos, und Senkli schreibt das Gesuch für Sie.',
+        action: 'Gesuch vorbereiten',
+      },
+    },
     reminderRunning:
       'Ihre Erinnerung bittet um eine Antwort bis {{date}}. So lange können Sie warten, Ihre eigene Frist läuft aber weiter.',
     lease: {
@@ -92,7 +107,7 @@ export const cases: Catalogue['cases'] = {
       'Alle Erinnerungen enden. Die Briefe bleiben auf diesem Telefon, und Sie können den Fall wieder öffnen.',
     closeWarning:
       'Ihr letzter Tag für die Schlichtung ist der {{date}}. Danach verfällt dieses Begehren.',
-    closeQueuedWarning: 'Ein bezahlter Brief ist noch im Druckauftrag und wird versandt.',
+    closeQueuedWarning: 'Ein bezahlter Brief wird noch gedruckt und versandt.',
     adviceTitle: 'Gut zu wissen',
     advice: {
       keepPaying: {
@@ -131,7 +146,7 @@ export const cases: Catalogue['cases'] = {
     freeCheck: 'Kostenlose Prüfung',
     freeCheckText: 'Amtliche Zins- und Teuerungsdaten',
     weSend: 'Wir drucken und versenden',
-    weSendText: 'Am Telefon signieren, ab {{price}}',
+    weSendText: 'In der App unterschreiben, ab {{price}}',
     checkClaim: 'Anspruch prüfen',
     privacyNote: 'Kein Konto. Ihre Fälle bleiben auf diesem Telefon.',
     title: 'Ihre Fälle',
@@ -161,7 +176,7 @@ export const cases: Catalogue['cases'] = {
     events: {
       created: 'Fall angelegt',
       selfSent: 'Begehren selbst aufgegeben',
-      paid: 'Signiert und bezahlt',
+      paid: 'Unter\u00adschrieben und bezahlt',
       handedOver: 'Der Post übergeben',
       delivered: 'Zugestellt',
       returned: 'Zurück\u00adgekommen',
@@ -203,6 +218,7 @@ export const cases: Catalogue['cases'] = {
       other: 'Wie weiter?',
     },
     deadline: 'Schlichtung bis {{date}} beantragen.',
+    deadlineAhead: 'Ohne Einigung: Schlichtung bis {{date}} beantragen.',
     deadlineText: 'Andere Briefe verlängern diese Frist nicht.',
     deadlineUnansweredText:
       'Andere Briefe verlängern diese Frist nicht. Sie endet früher, wenn eine Antwort kommt.',
@@ -210,7 +226,7 @@ export const cases: Catalogue['cases'] = {
     reminder: 'Erinnerung',
     reminderText: 'Bittet um eine Antwort bis {{date}}.',
     docRequest: 'Anfrage nach Belegen',
-    docRequestText: 'Fragt nach den Zahlen hinter einer Ablehnung.',
+    docRequestText: 'Fragt nach den Zahlen, auf die sich Ihre Vermieterschaft stützt.',
     docRequestReasonText: 'Fragt nach den Zahlen zum genannten Grund: {{reason}}.',
     conciliation: 'Schlichtung',
     conciliationPrice: 'Gratis drucken oder für {{price}} senden',
@@ -221,7 +237,7 @@ export const cases: Catalogue['cases'] = {
     unavailable: {
       answered: 'Nicht nötig: Sie haben eine Antwort erhalten.',
       tooLate: 'Bis zu Ihrer Frist bleibt zu wenig Zeit.',
-      queued: 'Dieser Brief ist bereits im Druckauftrag.',
+      queued: 'Dieser Brief wird bereits gedruckt.',
       filed: 'Sie haben die Schlichtung beantragt.',
       notOpen: 'Dieses Begehren ist nicht offen.',
     },

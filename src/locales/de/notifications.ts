@@ -24,10 +24,10 @@ export const notifications: Catalogue['notifications'] = {
   },
   fileAgain: {
     title: 'Sie können erneut eine Senkung verlangen',
-    text: 'Der Referenzzinssatz ist auf {{rate}} gesunken.',
+    text: 'Der Referenz\u00adzinssatz ist auf {{rate}} gesunken.',
     saving: '{{amount}} weniger pro Monat',
     includesOpenRequest: 'samt Ihrem offenen Begehren',
-    lease: 'Nettomiete {{amount}}',
+    lease: 'Nettomietzins {{amount}}',
     checkHint: 'Die kostenlose Prüfung zeigt, ob Sie Anspruch haben.',
     dismiss: 'Diesen Hinweis ausblenden',
   },
@@ -48,7 +48,7 @@ export const notifications: Catalogue['notifications'] = {
       text: 'Sie müssen persönlich erscheinen. Zeit und Ort stehen in der Vorladung.',
     },
     earlierIfAnswered: 'Antwortet die Vermieterschaft, kann die Frist früher enden.',
-    provisional: 'Dieses Datum ist vorläufig. Senkli zeigt das aktuelle.',
+    provisional: 'Dieses Datum ist provisorisch. Senkli zeigt das aktuelle.',
   },
   reminders: {
     sendBy: {
@@ -57,7 +57,7 @@ export const notifications: Catalogue['notifications'] = {
     },
     answerQuestion: {
       title: 'Haben Sie eine Antwort erhalten?',
-      text: 'Falls ja, tragen Sie sie in Senkli ein. Eine Ablehnung verkürzt Ihre Frist.',
+      text: 'Falls ja, erfassen Sie sie in Senkli. Eine Ablehnung verkürzt Ihre Frist.',
     },
     noAnswer: {
       title: 'Nach 30 Tagen keine Antwort?',
@@ -79,7 +79,7 @@ export const notifications: Catalogue['notifications'] = {
   provisionalReminders: {
     title: 'Prüfen Sie Ihr Herabsetzungsbegehren',
     answerQuestion:
-      'Falls es versendet wurde: Haben Sie eine Antwort erhalten? Tragen Sie sie in Senkli ein.',
+      'Falls es versendet wurde: Haben Sie eine Antwort erhalten? Erfassen Sie sie in Senkli.',
     noAnswer: 'Falls es versendet wurde und keine Antwort kam, können Sie jetzt nachfassen.',
     filing:
       'Falls es versendet wurde und Sie sich nicht geeinigt haben: Reichen Sie bis {{date}} das Schlichtungsgesuch ein.',

@@ -99,6 +99,7 @@ export const caseAnswer = {
     nextStep: 'To keep your full claim, apply for conciliation by {{date}}. It is free.',
     detailsMissing: 'Add your lease and sign to see the offer beside your claim.',
     keepClaim: 'Keep my claim',
+    saveOnly: 'Save without accepting',
     accept: 'Accept this offer',
     acceptTitle: 'Accept this offer?',
     acceptText:

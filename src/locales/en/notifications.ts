@@ -63,7 +63,7 @@ export const notifications = {
     },
     filing: {
       title: 'Conciliation deadline: {{date}}',
-      text: 'No agreement yet? Your conciliation request must reach the post by then, or this claim lapses.',
+      text: 'No agreement yet? Your conciliation request must reach the post by then, or this request lapses.',
     },
     lastFilingDay: {
       title: 'Last day for conciliation',

@@ -116,6 +116,7 @@ export const caseAnswer: Catalogue['cases']['answer'] = {
       'Pour garder tout votre droit, demandez la conciliation d’ici au {{date}}. Elle est gratuite.',
     detailsMissing: 'Ajoutez votre bail et signez pour comparer l’offre à votre demande.',
     keepClaim: 'Maintenir ma demande',
+    saveOnly: 'Enregistrer sans accepter',
     accept: 'Accepter cette offre',
     acceptTitle: 'Accepter cette offre\u00a0?',
     acceptText:

@@ -57,7 +57,7 @@ export const notifications: Catalogue['notifications'] = {
     },
     answerQuestion: {
       title: 'Votre bailleur a-t-il répondu ?',
-      text: 'Si oui, saisissez sa réponse dans Senkli. Un refus raccourcit votre délai.',
+      text: 'Si oui, notez sa réponse dans Senkli. Un refus raccourcit votre délai.',
     },
     noAnswer: {
       title: 'Pas de réponse après 30 jours ?',
@@ -65,7 +65,7 @@ export const notifications: Catalogue['notifications'] = {
     },
     filing: {
       title: 'Délai de conciliation : {{date}}',
-      text: 'Pas encore d’accord ? Votre requête doit être remise à la Poste d’ici là, sinon cette demande est périmée.',
+      text: 'Pas encore d’accord ? Votre requête doit être remise à la Poste d’ici là, sinon cette demande devient caduque.',
     },
     lastFilingDay: {
       title: 'Dernier jour pour la conciliation',
@@ -79,7 +79,7 @@ export const notifications: Catalogue['notifications'] = {
   provisionalReminders: {
     title: 'Vérifiez votre demande de baisse',
     answerQuestion:
-      'Si elle a été envoyée : votre bailleur a-t-il répondu ? Saisissez sa réponse dans Senkli.',
+      'Si elle a été envoyée : votre bailleur a-t-il répondu ? Notez sa réponse dans Senkli.',
     noAnswer: 'Si elle a été envoyée et reste sans réponse, vous pouvez relancer votre bailleur.',
     filing:
       'Si elle a été envoyée et qu’il n’y a pas d’accord, saisissez l’autorité de conciliation d’ici au {{date}}.',

@@ -116,6 +116,7 @@ export const caseAnswer: Catalogue['cases']['answer'] = {
       'Per mantenere l’intero diritto, chieda la conciliazione, che è gratuita. Ultimo giorno: {{date}}.',
     detailsMissing: 'Aggiunga il contratto e firmi per confrontare l’offerta con la Sua richiesta.',
     keepClaim: 'Mantengo la richiesta',
+    saveOnly: 'Salva senza accettare',
     accept: 'Accetta questa offerta',
     acceptTitle: 'Accettare questa offerta?',
     acceptText:

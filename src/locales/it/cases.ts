@@ -44,15 +44,31 @@ export const cases: Catalogue['cases'] = {
       recordFiling: 'Ho chiesto la conciliazione',
       recordSelfSent: 'L’ho inviata io',
       editSelfSent: 'Modifica i dati dell’invio',
+      editLease: 'Modifica i dati del contratto',
+      editParties: 'Modifica nomi e indirizzi',
       openHelp: 'Aiuto',
       closeCase: 'Chiudi la pratica',
       deleteCase: 'Elimina la pratica',
     },
     answerQuestion: 'È arrivata una risposta?',
     answerQuestionText: 'Un rifiuto o una risposta parziale anticipa il Suo termine.',
-    followUpQuestion: 'Ancora nessuna risposta?',
-    followUpQuestionText: 'Il sollecito è pronto, senza nulla da digitare.',
-    sendReminder: 'Invia il sollecito',
+    unsavedAnswer: 'La risposta non è stata salvata',
+    unsavedAnswerText:
+      'Con questa risposta, il Suo ultimo giorno per la conciliazione diventa: {{date}}.',
+    reviewAnswer: 'Controlla e salva',
+    discardAnswer: 'Scarta',
+    followUpPrompts: {
+      reminder: {
+        title: 'Ancora nessuna risposta?',
+        text: 'Il sollecito è pronto, senza nulla da digitare.',
+        action: 'Invia il sollecito',
+      },
+      conciliation: {
+        title: 'È ora di chiedere la conciliazione',
+        text: 'È gratuita e Senkli scrive l’istanza per Lei.',
+        action: 'Prepara l’istanza',
+      },
+    },
     reminderRunning:
       'Il sollecito fissa un ultimo termine: {{date}}. Può attendere fino ad allora, ma il Suo termine continua a decorrere.',
     lease: {
@@ -203,6 +219,7 @@ export const cases: Catalogue['cases'] = {
       other: 'E adesso?',
     },
     deadline: 'Ultimo giorno per la conciliazione: {{date}}.',
+    deadlineAhead: 'Senza accordo, ultimo giorno per la conciliazione: {{date}}.',
     deadlineText: 'Le altre lettere non prolungano questo termine.',
     deadlineUnansweredText:
       'Le altre lettere non prolungano questo termine. Scade prima se il locatore risponde.',
@@ -210,7 +227,7 @@ export const cases: Catalogue['cases'] = {
     reminder: 'Sollecito',
     reminderText: 'Chiede una risposta. Ultimo termine: {{date}}.',
     docRequest: 'Richiesta di documenti',
-    docRequestText: 'Chiede le cifre alla base di un rifiuto.',
+    docRequestText: 'Chiede le cifre su cui si basa il locatore.',
     docRequestReasonText: 'Chiede le cifre del motivo indicato: {{reason}}.',
     conciliation: 'Conciliazione',
     conciliationPrice: 'Stampa gratuita, o {{price}} per posta',

@@ -18,6 +18,7 @@ import { useAnswerForm } from '../../hooks/cases/useAnswerForm';
 import { useFormat } from '../../locales/useFormat';
 import type { ScreenProps } from '../../navigation/Stack';
 import { withSentRequest, type SentRequestScreenProps } from '../../navigation/withSentRequest';
+import { isCaseFiled } from '../../utils/case/caseDeadlines';
 import { calculateFilingDeadline } from '../../utils/dates/deadlines';
 
 const fieldNames = ['kind', 'receivedDate', 'newRent', 'startDate'] as const;
@@ -32,6 +33,7 @@ function AnswerView({ navigation, rentCase, deadlines }: SentRequestScreenProps<
   const { values, changeValues, getError, ...form } = useAnswerForm(rentCase, sentDate);
   const { kind, receivedDate } = values;
   const isRefusal = kind === 'partial' || kind === 'refused';
+  const isFiled = isCaseFiled(rentCase);
 
   function submitAnswer() {
     void form.submitAnswer((submission) => {
@@ -84,14 +86,14 @@ function AnswerView({ navigation, rentCase, deadlines }: SentRequestScreenProps<
           onChange={(date) => changeValues({ receivedDate: date })}
         />
       )}
-      {kind === 'extension' && (
+      {kind === 'extension' && !isFiled && (
         <Notice
           tone="accent"
           icon={Clock}
           text={t('cases.answer.extensionNotice', { date: formatDate(deadlines.filingDeadline) })}
         />
       )}
-      {isRefusal && receivedDate && (
+      {isRefusal && receivedDate && !isFiled && (
         <Notice
           tone="warning"
           icon={Clock}

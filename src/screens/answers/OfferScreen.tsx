@@ -19,6 +19,7 @@ import { isAnswerAccepted } from '../../utils/case/caseDeadlines';
 import { getRequestTerms } from '../../utils/case/caseLetters';
 import { formatChf } from '../../utils/format/formatNumbers';
 import { getCaseStatus } from '../../utils/progress/caseStatus';
+import { findFollowUpObstacle } from '../../utils/progress/followUps';
 import { CompleteDetailsNotice } from '../cases/CompleteDetailsNotice';
 
 const fieldNames = ['newRent', 'startDate'] as const;
@@ -34,12 +35,22 @@ function OfferView({ navigation, rentCase, deadlines }: SentRequestScreenProps<'
   const isAccepted = isAnswerAccepted(rentCase.answer);
   const isClaimMet = Boolean(claim && offer && compareOffer(claim, offer).isClaimMet);
   const canFile = getCaseStatus(rentCase, today) === 'partial';
+  const canFollowUp = !findFollowUpObstacle('conciliation', { rentCase, deadlines, today });
 
   function saveOffer(isOfferAccepted: boolean, onSaved: () => void = navigation.goBack) {
     setIsConfirming(false);
     void form.submitOffer(async (validOffer) => {
       if (await form.saveOffer(validOffer, isOfferAccepted)) onSaved();
     });
+  }
+
+  function keepClaim() {
+    const leaveScreen = canFollowUp
+      ? () => navigation.replace('FollowUp', { caseId: rentCase.id })
+      : navigation.goBack;
+    // Contesting an answer needs no figures.
+    if (form.values.newRent.trim() === '' && !form.values.startDate) leaveScreen();
+    else saveOffer(false, leaveScreen);
   }
 
   const resetWarning = !isClaimMet && (
@@ -61,11 +72,9 @@ function OfferView({ navigation, rentCase, deadlines }: SentRequestScreenProps<'
   ) : (
     <>
       <Button
-        label={t('cases.answer.offer.keepClaim')}
+        label={t(canFollowUp ? 'cases.answer.offer.keepClaim' : 'cases.answer.offer.saveOnly')}
         variant={isClaimMet ? 'secondary' : 'primary'}
-        onPress={() =>
-          saveOffer(false, () => navigation.replace('FollowUp', { caseId: rentCase.id }))
-        }
+        onPress={keepClaim}
       />
       <Button
         label={t('cases.answer.offer.accept')}

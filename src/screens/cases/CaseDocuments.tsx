@@ -10,18 +10,12 @@ import { useOpenWizard } from '../../hooks/wizard/useOpenWizard';
 import { useFormat } from '../../locales/useFormat';
 import type { RootNavigation } from '../../navigation/Stack';
 import { getCalendarEntries } from '../../utils/calendar/getCalendarEntries';
-import { getFilingDate } from '../../utils/case/caseDeadlines';
+import { isCaseFiled } from '../../utils/case/caseDeadlines';
 import { isActiveLetter, isPaidLetter } from '../../utils/case/caseLetters';
 import type { RentCase } from '../../utils/case/caseSchema';
 import type { Letter } from '../../utils/case/letterSchema';
 import { hasFollowUpDetails } from '../../utils/progress/followUps';
-
 import { AddToCalendarRow } from '../notifications/AddToCalendarRow';
-
-function hasConciliationRecord(rentCase: RentCase): boolean {
-  const { conciliation } = rentCase;
-  return Boolean(getFilingDate(rentCase) ?? conciliation?.hearingDate ?? conciliation?.outcome);
-}
 
 /** The letters of a case, and the rows that lead to its other details. */
 export function CaseDocuments({ rentCase }: { rentCase: RentCase }) {
@@ -60,7 +54,7 @@ export function CaseDocuments({ rentCase }: { rentCase: RentCase }) {
         onPress={() => resumeCase(caseId)}
       />
     ),
-    hasConciliationRecord(rentCase) && (
+    (isCaseFiled(rentCase) || rentCase.conciliation?.outcome) && (
       <ListRow
         key="conciliation"
         icon={Scale}

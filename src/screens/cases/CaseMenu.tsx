@@ -2,11 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import Archive from 'lucide-react-native/icons/archive';
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import FileText from 'lucide-react-native/icons/file-text';
 import MailCheck from 'lucide-react-native/icons/mail-check';
 import MailOpen from 'lucide-react-native/icons/mail-open';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import Scale from 'lucide-react-native/icons/scale';
+import Signature from 'lucide-react-native/icons/signature';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -43,6 +45,8 @@ export function CaseMenu({ summary }: { summary: CaseSummary }) {
     },
     startNewRequest: { icon: Plus, onPress: () => void startSuccessorCase(rentCase.id) },
     editSelfSent: { icon: Pencil, onPress: () => navigation.navigate('SelfSentRequest', params) },
+    editLease: { icon: FileText, onPress: () => navigation.navigate('Lease', params) },
+    editParties: { icon: Signature, onPress: () => navigation.navigate('Parties', params) },
     openHelp: { icon: CircleQuestionMark, onPress: () => navigation.navigate('Help') },
     closeCase: { icon: Archive, onPress: () => setOpenSheet('close') },
     deleteCase: { icon: Trash, tone: 'error', onPress: () => setOpenSheet('delete') },

@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/ui/Notice';
 import { useCases } from '../../hooks/app/useCases';
 import { useToday } from '../../hooks/app/useToday';
-import { useUpdateCase } from '../../hooks/app/useUpdateCase';
 import { useOpenFollowUp } from '../../hooks/cases/useOpenFollowUp';
 import { useFormat } from '../../locales/useFormat';
 import type { RootNavigation } from '../../navigation/Stack';
@@ -17,33 +16,27 @@ import {
   hasFollowUpDetails,
   recommendFollowUp,
 } from '../../utils/progress/followUps';
-import { getDueReminder } from '../../utils/reminders/caseReminders';
+import { AnswerNotices } from './AnswerNotices';
 
-function ReminderNotice({ rentCase }: { rentCase: RentCase }) {
+/** Opens the recommended letter in one tap, which is what a reminder notification leads to. */
+function FollowUpNotice({ rentCase }: { rentCase: RentCase }) {
   const { t } = useTranslation();
   const today = useToday();
   const openFollowUp = useOpenFollowUp(rentCase);
   const deadlines = getCaseDeadlines(rentCase);
-  if (getDueReminder(rentCase, today)?.kind === 'answerQuestion') {
-    return (
-      <Notice
-        tone="warning"
-        icon={Bell}
-        title={t('cases.detail.answerQuestion')}
-        text={t('cases.detail.answerQuestionText')}
-      />
-    );
-  }
-  const isReminderRecommended =
-    deadlines && recommendFollowUp({ rentCase, deadlines, today }) === 'reminder';
-  if (!isReminderRecommended || !hasFollowUpDetails(rentCase)) return null;
+  // After the deadline, the filing is the screen's primary button.
+  if (!deadlines || today > deadlines.filingDeadline) return null;
+  const kind = recommendFollowUp({ rentCase, deadlines, today });
+  const isReady = kind === 'conciliation' || (kind === 'reminder' && hasFollowUpDetails(rentCase));
+  if (!isReady) return null;
+  const key = `cases.detail.followUpPrompts.${kind}` as const;
   return (
     <Notice
       tone="warning"
       icon={Bell}
-      title={t('cases.detail.followUpQuestion')}
-      text={t('cases.detail.followUpQuestionText')}
-      action={{ label: t('cases.detail.sendReminder'), onPress: () => openFollowUp('reminder') }}
+      title={t(`${key}.title`)}
+      text={t(`${key}.text`)}
+      action={{ label: t(`${key}.action`), onPress: () => openFollowUp(kind) }}
     />
   );
 }
@@ -60,24 +53,6 @@ function RunningReminderNotice({ rentCase }: { rentCase: RentCase }) {
       tone="accent"
       icon={Clock}
       text={t('cases.detail.reminderRunning', { date: formatDate(finalDate, 'dayMonth') })}
-    />
-  );
-}
-
-function ExtensionNotice({ rentCase }: { rentCase: RentCase }) {
-  const { t } = useTranslation();
-  const { formatDate } = useFormat();
-  const updateCase = useUpdateCase(rentCase.id);
-  if (!rentCase.extensionRequestDate || rentCase.answer) return null;
-  return (
-    <Notice
-      tone="accent"
-      icon={Clock}
-      text={t('cases.detail.extension', { date: formatDate(rentCase.extensionRequestDate) })}
-      action={{
-        label: t('cases.detail.removeExtension'),
-        onPress: () => updateCase((storedCase) => ({ ...storedCase, extensionRequestDate: null })),
-      }}
     />
   );
 }
@@ -107,9 +82,9 @@ function EarlierDeadlineNotice({ rentCase }: { rentCase: RentCase }) {
 export function CaseNotices({ rentCase }: { rentCase: RentCase }) {
   return (
     <>
-      <ReminderNotice rentCase={rentCase} />
+      <AnswerNotices rentCase={rentCase} />
+      <FollowUpNotice rentCase={rentCase} />
       <RunningReminderNotice rentCase={rentCase} />
-      <ExtensionNotice rentCase={rentCase} />
       <EarlierDeadlineNotice rentCase={rentCase} />
     </>
   );

@@ -50,9 +50,12 @@ function FollowUpView({ navigation, rentCase, deadlines }: SentRequestScreenProp
         <Notice
           tone="warning"
           icon={Clock}
-          title={t('cases.followUp.deadline', {
-            date: formatDate(deadlines.filingDeadline, 'dayMonth'),
-          })}
+          title={t(
+            `cases.followUp.${today < deadlines.firstFilingDate ? 'deadlineAhead' : 'deadline'}`,
+            {
+              date: formatDate(deadlines.filingDeadline, 'dayMonth'),
+            },
+          )}
           text={t(
             rentCase.answer
               ? 'cases.followUp.deadlineText'

@@ -4,7 +4,7 @@ import { CaseCard } from '../../components/cases/CaseCard';
 import { useToday } from '../../hooks/app/useToday';
 import type { RootNavigation } from '../../navigation/Stack';
 import type { CaseSummary } from '../../utils/progress/caseSummary';
-import { getReminderBadge } from '../../utils/progress/reminderBadge';
+import { getReminderBadge } from '../../utils/progress/reminderPrompts';
 
 export function CaseListItem({ summary }: { summary: CaseSummary }) {
   const { t } = useTranslation();

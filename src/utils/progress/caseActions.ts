@@ -1,6 +1,7 @@
 import { getCaseDeadlines, getOpenFilingDeadline } from '../case/caseDeadlines';
 import { findActiveLetter } from '../case/caseLetters';
 import type { CaseSummary, SummaryStatus } from './caseSummary';
+import { hasFollowUpDetails } from './followUps';
 
 export type CaseAction =
   | 'continueDraft'
@@ -63,6 +64,8 @@ export type MenuAction =
   | 'startNewRequest'
   | 'recordSelfSent'
   | 'editSelfSent'
+  | 'editLease'
+  | 'editParties'
   | 'openHelp'
   | 'closeCase'
   | 'deleteCase';
@@ -73,12 +76,16 @@ export function getMenuActions({ rentCase, status, hasSuccessor }: CaseSummary):
   const hasAnswerButton = actionsByStatus[status].includes('recordAnswer');
   const isReturned = findActiveLetter(rentCase, 'request')?.order.mailingStatus === 'returned';
   const isReplaceable = isReturned && (status === 'returnedNotCollected' || status === 'noAnswer');
+  const isSelfSent = rentCase.selfSentRequest !== null;
+  const hasEditableDetails = isSelfSent && hasFollowUpDetails(rentCase);
   const actions: (MenuAction | false)[] = [
     isOpenRequest && !rentCase.answer && !hasAnswerButton && status !== 'queued' && 'recordAnswer',
     getOpenFilingDeadline(rentCase) !== null && status !== 'queued' && 'recordFiling',
     isReplaceable && !hasSuccessor && 'startNewRequest',
     (status === 'failed' || status === 'cancelled') && 'recordSelfSent',
-    rentCase.selfSentRequest !== null && 'editSelfSent',
+    isSelfSent && 'editSelfSent',
+    hasEditableDetails && 'editLease',
+    hasEditableDetails && 'editParties',
     'openHelp',
     (isOpenRequest || status === 'returnedWrongAddress') && 'closeCase',
     'deleteCase',

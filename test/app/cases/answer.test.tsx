@@ -104,6 +104,16 @@ test('an unsaved answer survives a restart', async () => {
   expect(screen.getByText('20 January 2027')).toBeOnTheScreen();
 });
 
+test('an unsaved refusal shows its earlier deadline until it is discarded', async () => {
+  await enterAnswer('Refused');
+
+  await pressButton('Back');
+  expect(screen.getByText(/With it, your last day .* is 19 February 2027/)).toBeOnTheScreen();
+
+  await pressButton('Discard it');
+  expect(screen.queryByText('You have not saved the answer')).toBeNull();
+});
+
 test('correcting the date keeps the offer and moves the deadline', async () => {
   const platform = await openCase(TODAY, createDeliveredCase({ answer: partialAnswer }));
   await pressButton(/^Change: Answer of/);
@@ -155,6 +165,24 @@ describe('an offer', () => {
       offer: partialAnswer.offer,
       isOfferAccepted: false,
     });
+  });
+
+  test('need not be entered to keep the claim', async () => {
+    await enterAnswer('Partly accepted');
+    await pressButton('Save and check the offer');
+
+    await pressButton('Keep my claim');
+
+    expect(getCurrentRouteName()).toBe('FollowUp');
+  });
+
+  test('leads back to the case once the filing deadline is missed', async () => {
+    await openCase('2027-03-20', createDeliveredCase({ answer: partialAnswer }));
+    await pressButton('Check the offer');
+
+    await pressButton('Save without accepting');
+
+    expect(getCurrentRouteName()).toBe('CaseDetail');
   });
 
   test('can be accepted, and the acceptance undone', async () => {

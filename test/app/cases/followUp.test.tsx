@@ -31,6 +31,14 @@ test('on day 30 one tap leads from Case Detail to Pay & Send for the reminder', 
   expect(await screen.findByRole('button', { name: /^Pay.*6\.90/ })).toBeOnTheScreen();
 });
 
+test('on day 60 one tap leads from Case Detail to the conciliation request', async () => {
+  await openCase('2027-03-12', createDeliveredCase());
+
+  await pressButton('Prepare the request');
+
+  expect(getCurrentRouteName()).toBe('Conciliation');
+});
+
 test('after a refusal it recommends the document request and disables the reminder', async () => {
   await openPicker('2027-01-24', createDeliveredCase({ answer: refusal }));
 
@@ -87,6 +95,23 @@ describe('a self-sent request', () => {
     await pressButton('Save');
 
     expect(screen.getByText('Due 7 Feb 2027')).toBeOnTheScreen();
+  });
+
+  test('asks for the answer if it is entered after day 30', async () => {
+    await openCase('2027-02-08', createSelfSentCase());
+    expect(screen.getByText('Has an answer arrived?')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['Change your lease', 'Lease'],
+    ['Change names and addresses', 'Parties'],
+  ])('offers "%s" once it is signed', async (itemName, expectedRoute) => {
+    const { lease, parties, signedTerms } = createSignedCase();
+    await openCase('2027-01-10', createSelfSentCase({ lease, parties, signedTerms }));
+
+    await selectMenuItem(itemName);
+
+    expect(getCurrentRouteName()).toBe(expectedRoute);
   });
 
   test('reaches Pay & Send for a reminder once it is signed', async () => {

@@ -11,6 +11,7 @@ import {
   createReturnedCase,
   createSelfSentCase,
   partialAnswer,
+  refusal,
   statusCases,
 } from '../../fixtures/statusCases';
 import { defineScenes, type Scene } from '../support/defineScenes';
@@ -51,6 +52,12 @@ defineScenes([
     '2028-01-15',
     createDeliveredCase({ answer: { ...partialAnswer, isOfferAccepted: true } }),
   ),
+  createScene(
+    'unsaved-answer',
+    '2027-01-24',
+    createDeliveredCase({ formDrafts: { answer: refusal } }),
+  ),
+  createScene('offer-lapsed', '2027-03-20', createDeliveredCase({ answer: partialAnswer })),
   createScene('self-sent', '2027-01-10', createSelfSentCase()),
   createScene(
     'replaced',
