@@ -1,11 +1,12 @@
 import { useEffect, useEffectEvent, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, Keyboard, Pressable, StyleSheet } from 'react-native';
+import { AccessibilityInfo, Keyboard, StyleSheet } from 'react-native';
 import type { ScreenScrollView } from '../layout/Screen';
 import { AppText } from '../ui/AppText';
 import { Notice } from '../ui/Notice';
+import { Touchable } from '../ui/Touchable';
 
-export interface SummaryError {
+interface SummaryError {
   /** The same wording as at the field. */
   message: string;
   /** Moves the focus to the field. */
@@ -26,32 +27,36 @@ export function ErrorSummary({ errors, submitCount, scrollViewRef }: ErrorSummar
   const hasErrors = errors.length > 0;
 
   const revealSummary = useEffectEvent(() => {
+    if (!hasErrors) return;
     Keyboard.dismiss();
     scrollViewRef.current?.scrollTo({ y: 0 });
     const messages = errors.map((error) => error.message);
     AccessibilityInfo.announceForAccessibility([title, ...messages].join('. '));
   });
-  useEffect(() => {
-    if (hasErrors) revealSummary();
-  }, [hasErrors, submitCount]);
+  // `errors` also changes during typing, which must keep the keyboard and the scroll position.
+  useEffect(() => revealSummary(), [submitCount]);
 
   if (!hasErrors) return null;
   return (
     <Notice tone="error" title={title}>
-      {errors.map(({ message, onPress }, index) => (
-        <Pressable
-          key={index}
-          role={onPress && 'link'}
-          disabled={!onPress}
-          onPress={onPress}
-          style={onPress ? styles.pressableError : styles.error}
-        >
-          <AppText variant="secondary" color="error" style={onPress && styles.underlined}>
-            {message}
-          </AppText>
-        </Pressable>
+      {errors.map((error, index) => (
+        <ErrorRow key={index} {...error} />
       ))}
     </Notice>
+  );
+}
+
+function ErrorRow({ message, onPress }: SummaryError) {
+  const text = (
+    <AppText variant="secondary" color="error" style={onPress ? styles.underlined : styles.error}>
+      {message}
+    </AppText>
+  );
+  if (!onPress) return text;
+  return (
+    <Touchable role="link" label={message} onPress={onPress} style={styles.pressableError}>
+      {text}
+    </Touchable>
   );
 }
 
