@@ -5,6 +5,5 @@ export const radii = { input: 12, button: 14, card: 16, hero: 24, round: 999 } a
 export const minHeights = { touchTarget: 48, button: 52, input: 56 } as const;
 
 export const ICON_SIZE = 22;
-export const FADE_DURATION_MS = 250;
 /** Keeps lines readable on tablets. */
 export const MAX_CONTENT_WIDTH = 560;

@@ -10,7 +10,7 @@ import { Touchable } from '../ui/Touchable';
 import { Field, type FieldProps } from './Field';
 import { PickerBox } from './InputBox';
 
-export interface SelectOption<Value> {
+interface SelectOption<Value> {
   value: Value;
   label: string;
 }
@@ -129,11 +129,13 @@ function DialogPicker({
   children,
 }: OptionPickerProps) {
   const { t } = useTranslation();
+  const selectedLabel = optionLabels[selectedIndex] ?? t('common.choose');
   return (
     <View>
       <View aria-hidden>{children}</View>
       <Picker
-        accessibilityLabel={label}
+        // TalkBack reads this label instead of the selected item.
+        accessibilityLabel={`${label}, ${selectedLabel}`}
         prompt={label}
         selectedValue={selectedIndex}
         onValueChange={(index) => onSelect(Number(index))}

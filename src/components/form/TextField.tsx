@@ -1,4 +1,5 @@
 import { useState, type Ref } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { fontFamilies, textVariants } from '../../theme/typography';
 import { useColors } from '../../theme/useColors';
@@ -25,6 +26,7 @@ export function TextField({
   accessibilityLabel = label,
   ...inputProps
 }: TextFieldProps) {
+  const { t } = useTranslation();
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
   return (
@@ -35,6 +37,10 @@ export function TextField({
           aria-label={accessibilityLabel}
           accessibilityHint={error ?? hint}
           autoCorrect={false}
+          // iOS shows this button above a number pad, and its default label is always English.
+          inputAccessoryViewButtonLabel={t(
+            inputProps.enterKeyHint === 'next' ? 'common.next' : 'common.done',
+          )}
           maxFontSizeMultiplier={textVariants.body.maxScale}
           placeholderTextColor={colors.textSecondary}
           cursorColor={colors.accent}

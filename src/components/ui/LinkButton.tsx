@@ -43,6 +43,7 @@ const styles = StyleSheet.create({
     minHeight: minHeights.touchTarget,
     minWidth: minHeights.touchTarget,
     maxWidth: '100%',
+    paddingVertical: 8,
     alignSelf: 'flex-start',
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, type ReactNode } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import type { Tone } from '../../theme/colors';
 import { AppText } from './AppText';
 import { IconTile } from './IconTile';
@@ -16,9 +16,13 @@ interface StatusViewProps {
 
 /** The one layout for empty, waiting, success and failure states. It centres itself in a `Screen`. */
 export function StatusView({ icon, tone, title, text, children }: StatusViewProps) {
+  // A status often replaces a screen's content without a navigation, and iOS has no live regions.
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(title);
+  }, [title]);
   return (
     <View style={styles.container}>
-      <View aria-live="polite" style={styles.message}>
+      <View style={styles.message}>
         <IconTile icon={icon} tone={tone} size={80} />
         <AppText variant="section" align="center" style={styles.title}>
           {title}

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { Switch } from 'react-native';
+import { StyleSheet, Switch } from 'react-native';
 import { useColors } from '../../theme/useColors';
 import { ListRow } from './ListRow';
 
@@ -18,15 +18,22 @@ export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps) {
       {...rowProps}
       trailing={
         <Switch
-          aria-label={rowProps.title}
+          // `Switch` ignores `aria-label` on iOS and Android.
+          accessibilityLabel={rowProps.title}
           value={value}
           onValueChange={onChange}
           trackColor={{ true: colors.accent, false: colors.inputBorder }}
           ios_backgroundColor={colors.inputBorder}
           thumbColor={colors.switchThumb}
           hitSlop={12}
+          style={styles.switch}
         />
       }
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // The default on iOS is `flex-start`.
+  switch: { alignSelf: 'center' },
+});

@@ -8,7 +8,7 @@ export function selectOption(fieldLabel: string, optionLabel: string) {
   if (Platform.OS === 'ios') fireEvent.press(screen.getByRole('button', { name: fieldLabel }));
   const picker = screen
     .UNSAFE_getAllByType(Picker)
-    .findLast(({ props }) => Platform.OS === 'ios' || props.accessibilityLabel === fieldLabel);
+    .findLast(({ props }) => Platform.OS === 'ios' || props.prompt === fieldLabel);
   const item = Children.toArray(picker.props.children).find(
     ({ props }) => props.label.replaceAll('\u00a0', ' ') === optionLabel,
   );
