@@ -8,21 +8,23 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { AppContent } from './AppContent';
 import { ToastProvider } from './components/layout/Toast';
 import { PlatformViewsContext, type PlatformViews } from './components/platform/PlatformViews';
+import { useOnResume } from './hooks/app/useOnResume';
 import { ServicesContext } from './hooks/app/useServices';
 import { createI18n } from './locales/createI18n';
 import { createAppServices, type AppServices } from './services/createAppServices';
 import type { PlatformServices } from './services/PlatformServices';
 import { selectLanguage } from './utils/language';
 
-/** Creates the translations in the language of the settings, and keeps them in it. */
+/** Creates the translations, and a function that applies a change of the selected language. */
 function createAppI18n({ settingsStore, device }: AppServices) {
   const getLanguage = () =>
     settingsStore.state.getState().language ?? selectLanguage(device.getLanguageCodes());
   const i18n = createI18n(getLanguage());
-  settingsStore.state.subscribe(() => {
+  function updateLanguage() {
     if (i18n.language !== getLanguage()) void i18n.changeLanguage(getLanguage());
-  });
-  return i18n;
+  }
+  settingsStore.state.subscribe(updateLanguage);
+  return { i18n, updateLanguage };
 }
 
 function createQueryClient() {
@@ -43,9 +45,11 @@ export function createApp(platform: {
   views: PlatformViews;
 }): ComponentType {
   const services = createAppServices(platform.services);
-  const i18n = createAppI18n(services);
+  const { i18n, updateLanguage } = createAppI18n(services);
   const queryClient = createQueryClient();
   return function App() {
+    // Android can keep the process running when the system's or the app's language changes.
+    useOnResume(updateLanguage);
     return (
       <ServicesContext value={services}>
         <PlatformViewsContext value={platform.views}>

@@ -3,7 +3,13 @@ import { createApp } from '../../src/createApp';
 import { createFakePlatform } from '../fakes/createFakePlatform';
 import { fakeViews } from '../fakes/fakeViews';
 import { createDeliveredCase } from '../fixtures/caseFixtures';
-import { flushEffects, getCurrentRouteName, renderApp, restartApp } from './support/renderApp';
+import {
+  flushEffects,
+  getCurrentRouteName,
+  renderApp,
+  restartApp,
+  setAppState,
+} from './support/renderApp';
 
 test('offers a retry when storage cannot be read at launch', async () => {
   const platform = createFakePlatform();
@@ -24,4 +30,13 @@ test('deletes files that belong to no case at launch', async () => {
   await restartApp(platform);
 
   expect([...platform.fileStore.files.keys()]).toEqual(['cases/case-1/key-request.pdf']);
+});
+
+test('applies a changed system language on resume', async () => {
+  const platform = await renderApp();
+
+  platform.device.getLanguageCodes.mockReturnValue(['fr']);
+  await setAppState('active');
+
+  expect(screen.getByRole('button', { name: 'Réglages' })).toBeOnTheScreen();
 });
