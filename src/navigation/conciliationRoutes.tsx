@@ -1,11 +1,11 @@
-import { AuthorityAddressScreen } from '../screens/conciliation/AuthorityAddressScreen';
-import { AuthorityScreen } from '../screens/conciliation/AuthorityScreen';
+import { AuthorityAddressScreen } from '../screens/conciliation/authority/AuthorityAddressScreen';
+import { AuthorityScreen } from '../screens/conciliation/authority/AuthorityScreen';
 import { ConciliationScreen } from '../screens/conciliation/ConciliationScreen';
 import { FilingPartiesScreen } from '../screens/conciliation/FilingPartiesScreen';
 import { FilingSignaturesScreen } from '../screens/conciliation/FilingSignaturesScreen';
 import { OutcomeScreen } from '../screens/conciliation/OutcomeScreen';
-import { PhotoScreen } from '../screens/conciliation/PhotoScreen';
-import { PhotosScreen } from '../screens/conciliation/PhotosScreen';
+import { PhotoScreen } from '../screens/conciliation/photos/PhotoScreen';
+import { PhotosScreen } from '../screens/conciliation/photos/PhotosScreen';
 import { PrintScreen } from '../screens/conciliation/PrintScreen';
 import { PrintedPdfScreen } from '../screens/conciliation/PrintedPdfScreen';
 import { ProgressScreen } from '../screens/conciliation/ProgressScreen';

@@ -99,7 +99,12 @@ function PdfDocument({
           onError={() => setFailedUri(pdf.uri)}
         />
       ) : (
-        <ActivityIndicator aria-label={t('send.pdf.loading')} size="large" color={colors.accent} />
+        <ActivityIndicator
+          accessible
+          accessibilityLabel={t('send.pdf.loading')}
+          size="large"
+          color={colors.accent}
+        />
       )}
     </View>
   );

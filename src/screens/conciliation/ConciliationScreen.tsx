@@ -24,9 +24,10 @@ function FilingOverview(props: FilingScreenProps<'Conciliation'>) {
       title={t('conciliation.title')}
       introduction={t('conciliation.introduction')}
     >
-      <TimingNotice timing={timing} deadlines={deadlines} hasAnswer={hasAnswer} />
-      {isMailed && timing !== 'filed' && (
+      {isMailed && timing === 'inTime' ? (
         <Notice tone="accent" text={t('conciliation.timing.queued')} />
+      ) : (
+        <TimingNotice timing={timing} deadlines={deadlines} hasAnswer={hasAnswer} />
       )}
       <FilingSteps
         filing={filing}

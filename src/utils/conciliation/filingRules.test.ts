@@ -55,6 +55,10 @@ test('a posted filing stays filed after the deadline', () => {
   expect(getTiming(createFilingCase({ postedDate: FILING_DATE }), '2027-06-01')).toBe('filed');
 });
 
+test('a hearing date proves a filing whose day of posting was not recorded', () => {
+  expect(getTiming(createFilingCase({ hearingDate: '2027-06-08' }), '2027-06-01')).toBe('filed');
+});
+
 test.each([
   ['4051', 'Basel', false, 2],
   ['6300', 'Zug', false, 4],

@@ -26,7 +26,7 @@ export function getFilingTiming(
   deadlines: CaseDeadlines,
   today: IsoDate,
 ): FilingTiming {
-  if (getFilingDate(rentCase)) return 'filed';
+  if (getFilingDate(rentCase) ?? rentCase.conciliation?.hearingDate) return 'filed';
   if (today > deadlines.lateFilingDeadline) return 'missed';
   if (today > deadlines.filingDeadline) return 'mayStillBeInTime';
   return today < deadlines.firstFilingDate ? 'tooEarly' : 'inTime';

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { Header } from '../../components/layout/Header';
-import { Screen } from '../../components/layout/Screen';
-import { Button } from '../../components/ui/Button';
-import { usePhotoImport } from '../../hooks/conciliation/usePhotoImport';
-import type { PhotoGroup } from '../../utils/case/conciliationSchema';
-import { getRequiredPhotoGroups } from '../../utils/conciliation/filing';
-import { getGroupPhotos } from '../../utils/conciliation/photos';
+import { Header } from '../../../components/layout/Header';
+import { Screen } from '../../../components/layout/Screen';
+import { Button } from '../../../components/ui/Button';
+import { usePhotoImport } from '../../../hooks/conciliation/usePhotoImport';
+import type { PhotoGroup } from '../../../utils/case/conciliationSchema';
+import { getRequiredPhotoGroups } from '../../../utils/conciliation/filing';
+import { getGroupPhotos } from '../../../utils/conciliation/photos';
 import { PhotoGroupCard } from './PhotoGroupCard';
-import { withFiling, type FilingScreenProps } from './withFiling';
+import { withFiling, type FilingScreenProps } from '../withFiling';
 
 const optionalGroups: PhotoGroup[] = ['answer', 'rentNotice'];
 

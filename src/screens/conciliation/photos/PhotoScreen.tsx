@@ -5,16 +5,16 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Header } from '../../components/layout/Header';
-import { Screen } from '../../components/layout/Screen';
-import { AppText } from '../../components/ui/AppText';
-import { IconTile } from '../../components/ui/IconTile';
-import { Touchable } from '../../components/ui/Touchable';
-import { usePhotoEditing } from '../../hooks/conciliation/usePhotoEditing';
-import type { Tone } from '../../theme/colors';
-import { getGroupPhotos } from '../../utils/conciliation/photos';
+import { Header } from '../../../components/layout/Header';
+import { Screen } from '../../../components/layout/Screen';
+import { AppText } from '../../../components/ui/AppText';
+import { IconTile } from '../../../components/ui/IconTile';
+import { Touchable } from '../../../components/ui/Touchable';
+import { usePhotoEditing } from '../../../hooks/conciliation/usePhotoEditing';
+import type { Tone } from '../../../theme/colors';
+import { getGroupPhotos } from '../../../utils/conciliation/photos';
 import { StoredPhoto } from './StoredPhoto';
-import { withFiling, type FilingScreenProps } from './withFiling';
+import { withFiling, type FilingScreenProps } from '../withFiling';
 
 function PhotoEditor({ navigation, route, filing }: FilingScreenProps<'ConciliationPhoto'>) {
   const { t } = useTranslation();

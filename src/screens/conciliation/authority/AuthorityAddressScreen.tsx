@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { changeConciliation } from '../../utils/conciliation/changeConciliation';
-import { RecipientForm } from '../send/RecipientForm';
-import { UnavailableScreen, withFiling, type FilingScreenProps } from './withFiling';
+import { changeConciliation } from '../../../utils/conciliation/changeConciliation';
+import { RecipientForm } from '../../send/RecipientForm';
+import { UnavailableScreen, withFiling, type FilingScreenProps } from '../withFiling';
 
 /** Saving an address also confirms it. */
 function AuthorityAddress({

@@ -2,15 +2,15 @@ import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { ImportProgressBar } from '../../components/conciliation/ImportProgressBar';
-import { AppText } from '../../components/ui/AppText';
-import { Button } from '../../components/ui/Button';
-import { Card } from '../../components/ui/Card';
-import { Notice } from '../../components/ui/Notice';
-import { Touchable } from '../../components/ui/Touchable';
-import type { usePhotoImport } from '../../hooks/conciliation/usePhotoImport';
-import type { Photo, PhotoGroup } from '../../utils/case/conciliationSchema';
-import { countFreePages, maxPhotoCounts } from '../../utils/conciliation/photos';
+import { ImportProgressBar } from '../../../components/conciliation/ImportProgressBar';
+import { AppText } from '../../../components/ui/AppText';
+import { Button } from '../../../components/ui/Button';
+import { Card } from '../../../components/ui/Card';
+import { Notice } from '../../../components/ui/Notice';
+import { Touchable } from '../../../components/ui/Touchable';
+import type { usePhotoImport } from '../../../hooks/conciliation/usePhotoImport';
+import type { Photo, PhotoGroup } from '../../../utils/case/conciliationSchema';
+import { countFreePages, maxPhotoCounts } from '../../../utils/conciliation/photos';
 import { StoredPhoto } from './StoredPhoto';
 
 interface PhotoGroupCardProps {

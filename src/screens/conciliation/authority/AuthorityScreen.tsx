@@ -1,17 +1,17 @@
 import Search from 'lucide-react-native/icons/search';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AuthorityChooser } from '../../components/conciliation/AuthorityChooser';
-import { AuthorityDetails } from '../../components/conciliation/AuthorityDetails';
-import { Header } from '../../components/layout/Header';
-import { Screen } from '../../components/layout/Screen';
-import { Button } from '../../components/ui/Button';
-import { LinkButton } from '../../components/ui/LinkButton';
-import { useChangeConciliation } from '../../hooks/conciliation/useChangeConciliation';
-import { formatCityLine } from '../../utils/address/formatAddress';
-import type { SelectedAuthority } from '../../utils/case/conciliationSchema';
-import { selectAuthority, type Authority } from '../../utils/conciliation/authorities';
-import { withFiling, type FilingScreenProps } from './withFiling';
+import { AuthorityChooser } from '../../../components/conciliation/AuthorityChooser';
+import { AuthorityDetails } from '../../../components/conciliation/AuthorityDetails';
+import { Header } from '../../../components/layout/Header';
+import { Screen } from '../../../components/layout/Screen';
+import { Button } from '../../../components/ui/Button';
+import { LinkButton } from '../../../components/ui/LinkButton';
+import { useChangeConciliation } from '../../../hooks/conciliation/useChangeConciliation';
+import { formatCityLine } from '../../../utils/address/formatAddress';
+import type { SelectedAuthority } from '../../../utils/case/conciliationSchema';
+import { selectAuthority, type Authority } from '../../../utils/conciliation/authorities';
+import { withFiling, type FilingScreenProps } from '../withFiling';
 
 function AuthorityStep({
   navigation,

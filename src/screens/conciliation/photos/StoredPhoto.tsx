@@ -1,12 +1,12 @@
 import ImageOff from 'lucide-react-native/icons/image-off';
 import { useTranslation } from 'react-i18next';
 import { Image, View } from 'react-native';
-import { AppText } from '../../components/ui/AppText';
-import { Icon } from '../../components/ui/Icon';
-import { usePhotoUri } from '../../hooks/conciliation/usePhotoUri';
-import { createStylesHook } from '../../theme/createStylesHook';
-import type { Photo } from '../../utils/case/conciliationSchema';
-import type { PhotoSize } from '../../utils/conciliation/photos';
+import { AppText } from '../../../components/ui/AppText';
+import { Icon } from '../../../components/ui/Icon';
+import { usePhotoUri } from '../../../hooks/conciliation/usePhotoUri';
+import { createStylesHook } from '../../../theme/createStylesHook';
+import type { Photo } from '../../../utils/case/conciliationSchema';
+import type { PhotoSize } from '../../../utils/conciliation/photos';
 
 const ASPECT_RATIO = 3 / 4;
 
