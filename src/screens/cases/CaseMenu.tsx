@@ -17,8 +17,8 @@ import { MenuSheet, type MenuItem } from '../../components/layout/MenuSheet';
 import { IconButton } from '../../components/ui/IconButton';
 import { useOpenWizard } from '../../hooks/wizard/useOpenWizard';
 import type { RootNavigation } from '../../navigation/Stack';
-import { getMenuActions, type MenuAction } from '../../utils/progress/caseActions';
 import type { CaseSummary } from '../../utils/progress/caseSummary';
+import { getMenuActions, type MenuAction } from '../../utils/progress/menuActions';
 import { DeleteCaseSheet } from '../send/DeleteCaseSheet';
 import { CloseCaseSheet } from './CloseCaseSheet';
 

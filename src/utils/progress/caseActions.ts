@@ -1,7 +1,4 @@
-import { getCaseDeadlines, getOpenFilingDeadline } from '../case/caseDeadlines';
-import { findActiveLetter } from '../case/caseLetters';
 import type { CaseSummary, SummaryStatus } from './caseSummary';
-import { hasFollowUpDetails } from './followUps';
 
 export type CaseAction =
   | 'continueDraft'
@@ -56,39 +53,4 @@ export function getCaseActions({ rentCase, status, hasSuccessor }: CaseSummary):
   return actionsByStatus[status].map((action) =>
     action === 'startNewRequest' && hasSuccessor ? 'openSuccessor' : action,
   );
-}
-
-export type MenuAction =
-  | 'recordAnswer'
-  | 'recordFiling'
-  | 'startNewRequest'
-  | 'recordSelfSent'
-  | 'editSelfSent'
-  | 'editLease'
-  | 'editParties'
-  | 'openHelp'
-  | 'closeCase'
-  | 'deleteCase';
-
-/** Returns the menu of Case Detail: the rarer actions that have no button in this status. */
-export function getMenuActions({ rentCase, status, hasSuccessor }: CaseSummary): MenuAction[] {
-  const isOpenRequest = getCaseDeadlines(rentCase) !== null && status !== 'closed';
-  const hasAnswerButton = actionsByStatus[status].includes('recordAnswer');
-  const isReturned = findActiveLetter(rentCase, 'request')?.order.mailingStatus === 'returned';
-  const isReplaceable = isReturned && (status === 'returnedNotCollected' || status === 'noAnswer');
-  const isSelfSent = rentCase.selfSentRequest !== null;
-  const hasEditableDetails = isSelfSent && hasFollowUpDetails(rentCase);
-  const actions: (MenuAction | false)[] = [
-    isOpenRequest && !rentCase.answer && !hasAnswerButton && status !== 'queued' && 'recordAnswer',
-    getOpenFilingDeadline(rentCase) !== null && status !== 'queued' && 'recordFiling',
-    isReplaceable && !hasSuccessor && 'startNewRequest',
-    (status === 'failed' || status === 'cancelled') && 'recordSelfSent',
-    isSelfSent && 'editSelfSent',
-    hasEditableDetails && 'editLease',
-    hasEditableDetails && 'editParties',
-    'openHelp',
-    (isOpenRequest || status === 'returnedWrongAddress') && 'closeCase',
-    'deleteCase',
-  ];
-  return actions.filter((action) => action !== false);
 }
