@@ -1,3 +1,5 @@
+import { normalizeText } from './normalizeText';
+
 export type AmountError =
   | 'empty'
   | 'malformed'
@@ -15,10 +17,14 @@ const MAX_FRANC_DIGIT_COUNT = 12;
 const CURRENCY = String.raw`(?:chf|franken|francs?|franchi|s?frs?)\.?`;
 const CURRENCY_PREFIX = new RegExp(`^${CURRENCY}:?`);
 const CURRENCY_SUFFIX = new RegExp(`${CURRENCY}$`);
-const PER_MONTH_SUFFIX = /(?:\/|pro|im|par|al|per|a) ?(?:monat|mt|mois|mese|month)\.?$/;
+const PER_MONTH_SUFFIX =
+  /(?:(?:\/|pro|im|par|al|per|a) ?(?:monat|mt|mois|mese|month)|mtl|monatlich)\.?$/;
+const NET_WORD = /\bnet(?:to|s|ti)?\b/;
+/** East Asian keyboards type these. NFKC on all text would also read `850²` as `8502`. */
+const FULL_WIDTH_CHARACTER = /[\uff01-\uff5e]/g;
 const FOREIGN_CURRENCY = /[€$£]|eur|usd|gbp/;
 /** The dash that stands for zero cents, as in `2150.–`. */
-const ZERO_CENTS_SUFFIX = / ?[.,]? ?-{1,2}$/;
+const ZERO_CENTS_SUFFIX = / ?[.,]? ?-+\.?$/;
 /** Francs, plain or in groups of three with one kind of separator, then optional cents. */
 const AMOUNT = /^(\d+|[1-9]\d{0,2}([' .,])\d{3}(?:\2\d{3})*)(?:[.,](\d{0,2}))?$/;
 /** `2.150` is a thousands separator abroad and a decimal point in Switzerland. */
@@ -26,13 +32,12 @@ const AMBIGUOUS_AMOUNT = /^[1-9]\d{0,2}[.,]\d{3}$/;
 
 /** Reduces typographic variants to ASCII and removes the words around the number. */
 function normalizeAmountText(text: string): string {
-  return text
-    .replace(/[’‘ʼ`´′]/g, "'")
-    .normalize('NFKC')
-    .replace(/[\u200b-\u200f\u202a-\u202e\u2060]/g, '')
+  return normalizeText(text)
+    .replace(FULL_WIDTH_CHARACTER, (character) => character.normalize('NFKC'))
+    .replace(/['’‘ʼ`´′]+/g, "'")
     .replace(/[\u2010-\u2015\u2212]/g, '-')
-    .replace(/\s+/g, ' ')
     .toLowerCase()
+    .replace(NET_WORD, '')
     .trim()
     .replace(PER_MONTH_SUFFIX, '')
     .trim()
