@@ -1,22 +1,24 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { useImperativeHandle, useRef, useState, type Ref } from 'react';
+import { useImperativeHandle, useLayoutEffect, useRef, useState, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type TextInput, type TextInputProps } from 'react-native';
 import { useIsTextLarge } from '../../theme/useIsTextLarge';
 import {
-  changePostcode,
+  changeAddressField,
   type AddressField,
   type AddressFormValues,
+  type AddressVariant,
 } from '../../utils/address/addressForm';
 import { TextField } from '../form/TextField';
 import { LinkButton } from '../ui/LinkButton';
 import { translateAddressError, type AddressErrors } from './addressErrors';
 import { TownAssistance } from './TownAssistance';
 
-const autofillHints: Partial<Record<AddressField, TextInputProps['autoComplete']>> = {
-  street: 'address-line1',
-  postcode: 'postal-code',
-  city: 'postal-address-locality',
+// React Native maps `address-line1` to the region on Android, and the locality to nothing on iOS.
+const autofillProps: Partial<Record<AddressField, TextInputProps>> = {
+  street: { autoComplete: 'street-address', textContentType: 'streetAddressLine1' },
+  postcode: { autoComplete: 'postal-code' },
+  city: { autoComplete: 'postal-address-locality', textContentType: 'addressCity' },
 };
 
 const nextFields: Partial<Record<AddressField, AddressField>> = {
@@ -34,8 +36,7 @@ export interface AddressFieldsHandle {
 interface AddressFieldsProps {
   /** Whose address it is. Screen readers announce it before each field's label. */
   label: string;
-  /** `street` has no c/o and no PO box. `named` adds a name to `postal`. */
-  variant: 'street' | 'postal' | 'named';
+  variant: AddressVariant;
   values: AddressFormValues;
   errors?: AddressErrors;
   onChange: (values: AddressFormValues) => void;
@@ -61,16 +62,22 @@ export function AddressFields({
   const isTextLarge = useIsTextLarge();
   useImperativeHandle(ref, () => ({ focusField: (field) => inputs.current[field]?.focus() }), []);
 
+  // Autofill changes several fields before the next render, so each change builds on the last one.
+  const latestValues = useRef(values);
+  useLayoutEffect(() => {
+    latestValues.current = values;
+  });
+
   function changeField(field: AddressField, text: string) {
-    if (field === 'postcode') return onChange(changePostcode(values, text));
-    onChange({ ...values, [field]: text, ...(field === 'city' && { isTownConfirmed: false }) });
+    latestValues.current = changeAddressField(latestValues.current, field, text);
+    onChange(latestValues.current);
   }
 
   function renderField(field: AddressField) {
     const fieldLabel = t(`wizard.address.${field}`);
     const nextField = nextFields[field];
     // The phone's saved address is the tenant's own, so it is not offered for another party.
-    const autofillHint = variant === 'named' ? undefined : autofillHints[field];
+    const autofill = variant === 'named' ? undefined : autofillProps[field];
     return (
       <TextField
         ref={(input) => void (inputs.current[field] = input)}
@@ -81,7 +88,8 @@ export function AddressFields({
         onChangeText={(text) => changeField(field, text)}
         inputMode={field === 'postcode' ? 'numeric' : 'text'}
         autoCapitalize={field === 'houseNo' ? 'none' : 'words'}
-        autoComplete={autofillHint ?? 'off'}
+        autoComplete="off"
+        {...autofill}
         enterKeyHint={nextField ? 'next' : 'done'}
         submitBehavior={nextField ? 'submit' : 'blurAndSubmit'}
         onSubmitEditing={() => nextField && inputs.current[nextField]?.focus()}
@@ -104,9 +112,9 @@ export function AddressFields({
         <View style={wideStyle}>{renderField('city')}</View>
       </View>
       <TownAssistance values={values} hasTownError={Boolean(errors?.city)} onChange={onChange} />
-      {variant !== 'street' && isExpanded && renderField('careOf')}
-      {variant !== 'street' && isExpanded && renderField('poBox')}
-      {variant !== 'street' && !isExpanded && (
+      {variant !== 'rental' && isExpanded && renderField('careOf')}
+      {variant !== 'rental' && isExpanded && renderField('poBox')}
+      {variant !== 'rental' && !isExpanded && (
         <View style={styles.link}>
           <LinkButton
             variant="secondary"

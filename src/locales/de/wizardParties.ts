@@ -25,8 +25,9 @@ export const wizardParties = {
     propertyManager: 'Verwaltung',
     receivesLetter: 'Erhält Ihren Brief.',
     addressRejected:
-      'Unser Postpartner konnte diese Adresse nicht verwenden. Vergleichen Sie sie mit Ihrem Vertrag und korrigieren Sie sie.',
-    namedOnly: 'Wird im Brief genannt.',
+      'Unser Versandpartner konnte diese Adresse nicht verwenden. Vergleichen Sie sie mit Ihrem Vertrag und korrigieren Sie sie.',
+    namedOnly:
+      'Wird im Brief genannt. Fehlt die Adresse im Vertrag, wählen Sie nur die Verwaltung.',
     letterLanguage: 'Sprache des Briefs',
     letterLanguageHint:
       'Nach Ihrer Postleitzahl vorgewählt. Vor dem Senden können Sie eine Übersetzung lesen.',
@@ -46,6 +47,8 @@ export const wizardParties = {
       streetMissing: 'Geben Sie die Strasse ein.',
       postcodeMissing: 'Geben Sie die PLZ ein.',
       postcodeMalformed: 'Eine Schweizer PLZ hat vier Ziffern, etwa 8004.',
+      liechtenstein:
+        'Diese PLZ liegt in Liechtenstein. Senkli gilt nur für Mietobjekte in der Schweiz.',
       cityMissing: 'Geben Sie den Ort ein.',
       unknownPostcode:
         'Diese PLZ fehlt im amtlichen Verzeichnis. Bei Postfächern und grossen Firmen ist das normal. Bitte prüfen und bestätigen.',

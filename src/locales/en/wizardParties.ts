@@ -26,7 +26,8 @@ export const wizardParties = {
     receivesLetter: 'Receives your letter.',
     addressRejected:
       'Our postal partner could not use this address. Compare it with your lease and correct it.',
-    namedOnly: 'Is named in the letter.',
+    namedOnly:
+      'Is named in the letter. If your lease gives no address, choose only the property manager.',
     letterLanguage: 'Language of the letter',
     letterLanguageHint:
       'Preselected from your postcode. You can read a translation before sending.',
@@ -46,6 +47,8 @@ export const wizardParties = {
       streetMissing: 'Enter the street.',
       postcodeMissing: 'Enter the postcode.',
       postcodeMalformed: 'A Swiss postcode has four digits, such as 8004.',
+      liechtenstein:
+        'This postcode is in Liechtenstein. Senkli works only for homes in Switzerland.',
       cityMissing: 'Enter the town.',
       unknownPostcode:
         'This postcode is not in the official directory, which is normal for PO boxes and large companies. Check it and confirm.',

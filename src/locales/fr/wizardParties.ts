@@ -26,7 +26,8 @@ export const wizardParties = {
     receivesLetter: 'Reçoit votre lettre.',
     addressRejected:
       'Notre partenaire postal n’a pas pu utiliser cette adresse. Comparez-la avec votre bail et corrigez-la.',
-    namedOnly: 'Est mentionné dans la lettre.',
+    namedOnly:
+      'Est mentionné dans la lettre. Si le bail n’indique pas son adresse, choisissez seulement la gérance.',
     letterLanguage: 'Langue de la lettre',
     letterLanguageHint:
       'Présélectionnée d’après votre NPA. Vous pourrez lire une traduction avant l’envoi.',
@@ -46,6 +47,8 @@ export const wizardParties = {
       streetMissing: 'Indiquez la rue.',
       postcodeMissing: 'Indiquez le NPA.',
       postcodeMalformed: 'Un NPA suisse compte quatre chiffres, par exemple 1004.',
+      liechtenstein:
+        'Ce NPA se trouve au Liechtenstein. Senkli ne vaut que pour les logements en Suisse.',
       cityMissing: 'Indiquez la localité.',
       unknownPostcode:
         'Ce NPA ne figure pas dans le répertoire officiel, ce qui est normal pour les cases postales et les grandes entreprises. Vérifiez-le et confirmez.',

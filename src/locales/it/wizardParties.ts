@@ -26,7 +26,8 @@ export const wizardParties = {
     receivesLetter: 'Riceve la sua lettera.',
     addressRejected:
       'Il nostro partner postale non ha potuto usare questo indirizzo. Lo confronti con il contratto e lo corregga.',
-    namedOnly: 'È menzionato nella lettera.',
+    namedOnly:
+      'È menzionato nella lettera. Se il contratto non ne indica l’indirizzo, scelga solo l’amministrazione.',
     letterLanguage: 'Lingua della lettera',
     letterLanguageHint:
       'Preselezionata in base al suo NPA. Prima dell’invio potrà leggere una traduzione.',
@@ -46,6 +47,8 @@ export const wizardParties = {
       streetMissing: 'Inserisca la via.',
       postcodeMissing: 'Inserisca l’NPA.',
       postcodeMalformed: 'Un NPA svizzero ha quattro cifre, ad esempio 6900.',
+      liechtenstein:
+        'Questo NPA si trova nel Liechtenstein. Senkli vale solo per le abitazioni in Svizzera.',
       cityMissing: 'Inserisca la località.',
       unknownPostcode:
         'Questo NPA non figura nell’elenco ufficiale, il che è normale per caselle postali e grandi aziende. Lo controlli e confermi.',

@@ -31,7 +31,7 @@ import {
 } from '../../utils/wizard/partiesForm';
 
 const addressVariants = {
-  rentalAddress: 'street',
+  rentalAddress: 'rental',
   returnAddress: 'postal',
   landlord: 'named',
   propertyManager: 'named',

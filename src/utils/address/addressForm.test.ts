@@ -1,9 +1,9 @@
 import * as v from 'valibot';
 import {
-  changePostcode,
+  changeAddressField,
   createAddressValues,
   recipientFormSchema,
-  streetAddressFormSchema,
+  rentalAddressFormSchema,
 } from './addressForm';
 
 const address = {
@@ -35,6 +35,8 @@ test.each([
   { street: 'Lindenstrasse14a', houseNo: '' },
   { street: '14a, Lindenstrasse', houseNo: '' },
   { street: 'Lindenstrasse 14a' },
+  { street: 'Lindenstrasse 14a', houseNo: '14 A' },
+  { postcode: '8004 Zürich' },
   { postcode: 'ch-8004' },
   { postcode: '8004 Zürich', city: '' },
   { city: '8004 Zürich' },
@@ -47,6 +49,7 @@ test.each([
 
 test.each([
   [{ careOf: 'C/O Meier' }, { careOf: 'Meier' }],
+  [{ careOf: 'c/oMeier' }, { careOf: 'Meier' }],
   [{ careOf: 'Cotti' }, { careOf: 'Cotti' }],
   [{ poBox: '12' }, { poBox: 'Postfach 12' }],
   [{ poBox: '12', postcode: '1003', city: 'Lausanne' }, { poBox: 'Case postale 12' }],
@@ -64,6 +67,8 @@ test.each([
   ],
   [{ street: 'Marktgasse 3-5', houseNo: '' }, { houseNo: '3-5' }],
   [{ postcode: '1201', city: 'Genève 1' }, { city: 'Genève 1' }],
+  [{ postcode: '1000', city: 'Lausanne' }, { city: 'Lausanne' }],
+  [{ postcode: '1787', city: 'mur (vully) vd' }, { city: 'Mur (Vully) VD' }],
   [{ name: 'D’Alessio & <b>Söhne</b>' }, { name: 'D’Alessio & <b>Söhne</b>' }],
 ])('%j is stored as %j', (changes, output) => {
   expect(parseAddress(changes)).toMatchObject({ success: true, output });
@@ -85,8 +90,15 @@ test('a confirmed town is accepted as typed', () => {
   expect(getErrors({ postcode: '8036', isTownConfirmed: true })).toEqual([]);
 });
 
+test('only a rented home is refused in Liechtenstein, where Swiss tenancy law does not apply', () => {
+  const vaduz = { postcode: '9490', city: 'Vaduz', isTownConfirmed: true };
+
+  expect(getErrors(vaduz, rentalAddressFormSchema)).toEqual(['postcode: liechtenstein']);
+  expect(getErrors(vaduz, recipientFormSchema)).toEqual([]);
+});
+
 test('a rented home cannot be a PO box', () => {
-  expect(getErrors({ street: 'Postfach 12', houseNo: '' }, streetAddressFormSchema)).toEqual([
+  expect(getErrors({ street: 'Postfach 12', houseNo: '' }, rentalAddressFormSchema)).toEqual([
     'street: streetMissing',
   ]);
 });
@@ -100,5 +112,5 @@ test.each([
 ])('a new postcode %s', (_, postcode, city, newPostcode, expectedCity) => {
   const values = { ...createAddressValues(null), postcode, city };
 
-  expect(changePostcode(values, newPostcode).city).toBe(expectedCity);
+  expect(changeAddressField(values, 'postcode', newPostcode).city).toBe(expectedCity);
 });

@@ -13,6 +13,8 @@ export interface AddressFormValues extends NamedAddress {
   isTownConfirmed: boolean;
 }
 export type AddressField = keyof NamedAddress;
+/** `rental` has no c/o and no PO box. `named` adds a name to `postal`. */
+export type AddressVariant = 'rental' | 'postal' | 'named';
 
 /** The messages of the schemas below. The catalogues translate them. */
 export type AddressError =
@@ -20,11 +22,15 @@ export type AddressError =
   | 'streetMissing'
   | 'postcodeMissing'
   | 'postcodeMalformed'
+  | 'liechtenstein'
   | 'cityMissing'
   | 'unknownPostcode'
   | 'townMismatch'
   | 'tooLong'
   | 'exceedsWindow';
+
+/** Liechtenstein uses Swiss postcodes, from 9485 to 9498, but has its own tenancy law. */
+const LIECHTENSTEIN_POSTCODE = /^94(8[5-9]|9[0-8])$/;
 
 const emptyAddressValues: AddressFormValues = {
   name: '',
@@ -47,12 +53,22 @@ export function listTownNames(postcode: string): string[] {
 }
 
 /** Fills in a postcode's only town, unless the tenant typed a town of their own. */
-export function changePostcode(values: AddressFormValues, postcode: string): AddressFormValues {
+function changePostcode(values: AddressFormValues, postcode: string): AddressFormValues {
   const isCityTyped = values.city !== '' && !listTownNames(values.postcode).includes(values.city);
   const townNames = listTownNames(postcode);
   const [onlyTownName = ''] = townNames.length === 1 ? townNames : [];
   const city = isCityTyped || townNames.includes(values.city) ? values.city : onlyTownName;
   return { ...values, postcode, city, isTownConfirmed: false };
+}
+
+/** A changed postcode or town needs a new confirmation. */
+export function changeAddressField(
+  values: AddressFormValues,
+  field: AddressField,
+  text: string,
+): AddressFormValues {
+  if (field === 'postcode') return changePostcode(values, text);
+  return { ...values, [field]: text, isTownConfirmed: values.isTownConfirmed && field !== 'city' };
 }
 
 /** Returns why a well-formed postcode and its town need the tenant's confirmation, if they do. */
@@ -67,15 +83,17 @@ function createTextSchema(field: keyof typeof addressLimits) {
   return v.pipe(v.string(), v.maxLength(addressLimits[field], 'tooLong'));
 }
 
-function createFormSchema(requirements: { hasName: boolean; isPoBoxAllowed: boolean }) {
+function createFormSchema(variant: AddressVariant) {
   const hasWord = (text: string) => /\p{L}/u.test(text);
+  const isAbroad = (postcode: string) =>
+    variant === 'rental' && LIECHTENSTEIN_POSTCODE.test(postcode);
   const schema = v.pipe(
     v.custom<AddressFormValues>(() => true),
     v.transform((values) => ({ ...values, ...normalizeAddress(values) })),
     v.object({
       name: v.pipe(
         createTextSchema('name'),
-        v.check((name) => !requirements.hasName || hasWord(name), 'nameMissing'),
+        v.check((name) => variant !== 'named' || hasWord(name), 'nameMissing'),
       ),
       careOf: createTextSchema('careOf'),
       street: createTextSchema('street'),
@@ -85,6 +103,7 @@ function createFormSchema(requirements: { hasName: boolean; isPoBoxAllowed: bool
         v.string(),
         v.nonEmpty('postcodeMissing'),
         v.check((postcode) => parsePostcode(postcode) !== null, 'postcodeMalformed'),
+        v.check((postcode) => !isAbroad(postcode), 'liechtenstein'),
       ),
       city: v.pipe(createTextSchema('city'), v.check(hasWord, 'cityMissing')),
       isTownConfirmed: v.boolean(),
@@ -92,14 +111,15 @@ function createFormSchema(requirements: { hasName: boolean; isPoBoxAllowed: bool
     v.forward(
       v.check(
         ({ street, poBox }) =>
-          hasWord(street) || (requirements.isPoBoxAllowed && street === '' && poBox !== ''),
+          hasWord(street) || (variant !== 'rental' && street === '' && poBox !== ''),
         'streetMissing',
       ),
       ['street'],
     ),
     v.forward(
       v.check(
-        (address) => address.isTownConfirmed || findTownDoubt(address) === null,
+        (address) =>
+          address.isTownConfirmed || isAbroad(address.postcode) || findTownDoubt(address) === null,
         (issue) => findTownDoubt(issue.input) ?? '',
       ),
       ['city'],
@@ -114,7 +134,7 @@ function omitName({ name, ...address }: NamedAddress): Address {
 }
 
 /** A person or an office. It needs a street, a PO box or both. */
-export const namedAddressFormSchema = createFormSchema({ hasName: true, isPoBoxAllowed: true });
+export const namedAddressFormSchema = createFormSchema('named');
 
 /** A named address that has to fit the envelope's window. */
 export const recipientFormSchema = v.pipe(
@@ -122,12 +142,6 @@ export const recipientFormSchema = v.pipe(
   v.forward(v.check(doesAddressFitWindow, 'exceedsWindow'), ['name']),
 );
 
-export const postalAddressFormSchema = v.pipe(
-  createFormSchema({ hasName: false, isPoBoxAllowed: true }),
-  v.transform(omitName),
-);
+export const postalAddressFormSchema = v.pipe(createFormSchema('postal'), v.transform(omitName));
 
-export const streetAddressFormSchema = v.pipe(
-  createFormSchema({ hasName: false, isPoBoxAllowed: false }),
-  v.transform(omitName),
-);
+export const rentalAddressFormSchema = v.pipe(createFormSchema('rental'), v.transform(omitName));

@@ -43,6 +43,8 @@ test.each([
   ['1008', 'jouxtens mezery', 'Jouxtens-Mézery'],
   ['1008', 'Prilly', 'Prilly'],
   ['1700', 'Freiburg', 'Fribourg'],
+  ['1787', 'Mur (Vully) FR', 'Mont-Vully'],
+  ['1787', 'Mur (Vully) VD', 'Vully-les-Lacs'],
   ['8004', 'Nowhere', 'Zürich'],
 ])('%s %j lies in %s', (postcode, city, municipality) => {
   expect(findAddressLocalities({ postcode, city })[0].municipality).toBe(municipality);

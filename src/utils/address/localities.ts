@@ -1,7 +1,7 @@
 import postcodes from '../../data/postcodes.json';
 import { parsePostcode } from '../input/parsePostcode';
 import { letterLanguages, type LetterLanguage } from '../language';
-import { isSameTown, isSimilarTown, splitTownName } from './townNames';
+import { isIdenticalTown, isSameTown, isSimilarTown } from './townNames';
 
 /** The part of a postal town that lies in one municipality. */
 export interface Locality {
@@ -46,13 +46,16 @@ export function findLocalities(postcodeText: string): Locality[] {
 
 /** Returns the entries that `city` names as a town or a municipality, by the closest kind of match. */
 export function filterByTown(localities: Locality[], city: string): Locality[] {
-  const words = splitTownName(city);
-  if (words.length === 0) return [];
-  for (const isMatch of [isSameTown, isSimilarTown]) {
-    for (const field of ['name', 'municipality'] as const) {
-      const matches = localities.filter((locality) => isMatch(words, locality[field]));
-      if (matches.length > 0) return matches;
-    }
+  const comparisons = [
+    [isIdenticalTown, 'name'],
+    [isSameTown, 'name'],
+    [isSameTown, 'municipality'],
+    [isSimilarTown, 'name'],
+    [isSimilarTown, 'municipality'],
+  ] as const;
+  for (const [isMatch, field] of comparisons) {
+    const matches = localities.filter((locality) => isMatch(city, locality[field]));
+    if (matches.length > 0) return matches;
   }
   return [];
 }

@@ -2,8 +2,8 @@ import { normalizeText } from '../input/normalizeText';
 import { parsePostcode } from '../input/parsePostcode';
 import type { LetterLanguage } from '../language';
 import type { NamedAddress } from './addressSchema';
-import { findAddressLocalities, findLocalities } from './localities';
-import { isSameTown, splitTownName } from './townNames';
+import { filterByTown, findAddressLocalities, findLocalities } from './localities';
+import { isSameTown } from './townNames';
 
 const PO_BOX_WORDS: Record<LetterLanguage, string> = {
   de: 'Postfach',
@@ -30,32 +30,40 @@ function separateStreetParts({ street, houseNo, poBox }: NamedAddress) {
     return { street: '', houseNo: '', poBox: `${street} ${houseNo}`.trim() };
   }
   const parts = splitStreetLine(street);
-  const isOtherNumber = houseNo !== '' && houseNo.toLowerCase() !== parts.houseNo.toLowerCase();
+  const compactNumber = (text: string) => text.replaceAll(' ', '').toLowerCase();
+  const isOtherNumber = houseNo !== '' && compactNumber(houseNo) !== compactNumber(parts.houseNo);
   return isOtherNumber ? { street, houseNo, poBox } : { ...parts, poBox };
 }
 
-/** Separates `8004 Zürich`, whichever of the two fields it was typed into. */
-function separateTownParts({ postcode, city }: NamedAddress) {
-  const [, postcodeText = '', townName = ''] =
-    /^(\D{0,5}\d{4}),? (\D.*)$/.exec(city || postcode) ?? [];
-  const embeddedPostcode = parsePostcode(postcodeText);
-  const isRepeated = city === '' || postcode === '' || parsePostcode(postcode) === embeddedPostcode;
-  if (embeddedPostcode && isRepeated) return { postcode: embeddedPostcode, city: townName };
-  return { postcode: parsePostcode(postcode) ?? postcode, city };
+function splitTownLine(line: string): { postcode: string; city: string } | null {
+  const [, postcodeText = '', city = ''] = /^(\D{0,5}\d{4}),? (\D.*)$/.exec(line) ?? [];
+  const postcode = parsePostcode(postcodeText);
+  return postcode ? { postcode, city } : null;
 }
 
-/** Returns the official spelling of the same name. A post office number (`Genève 3`) is kept. */
+/** Separates `8004 Zürich` in either field, unless the other field contradicts it. */
+function separateTownParts(address: NamedAddress) {
+  const typed = {
+    postcode: parsePostcode(address.postcode) ?? address.postcode,
+    city: address.city,
+  };
+  const postcodeParts = splitTownLine(typed.postcode);
+  if (postcodeParts && ['', postcodeParts.city].includes(typed.city)) return postcodeParts;
+  const cityParts = splitTownLine(typed.city);
+  return cityParts && ['', cityParts.postcode].includes(typed.postcode) ? cityParts : typed;
+}
+
+/** Returns the official spelling. A post office number (`Genève 3`) is never added or removed. */
 function correctTownSpelling(postcode: string, city: string): string {
-  if (/\d/.test(city)) return city;
-  const words = splitTownName(city);
-  return findLocalities(postcode).find(({ name }) => isSameTown(words, name))?.name ?? city;
+  const name = filterByTown(findLocalities(postcode), city)[0]?.name ?? city;
+  return isSameTown(city, name) && !/\d/.test(city + name) ? name : city;
 }
 
 /** Brings an address as people type it into the form that is stored and printed. */
 export function normalizeAddress(values: NamedAddress): NamedAddress {
   const address = {
     name: normalizeText(values.name),
-    careOf: normalizeText(values.careOf).replace(/^(c ?\/ ?o\b|℅)[ .:]*/i, ''),
+    careOf: normalizeText(values.careOf).replace(/^(c ?\/ ?o|℅)[ .:]*/i, ''),
     street: normalizeText(values.street),
     houseNo: normalizeText(values.houseNo),
     poBox: normalizeText(values.poBox),

@@ -1,3 +1,5 @@
+import { normalizeText } from '../input/normalizeText';
+
 const CANTON_CODES =
   'ag ai ar be bl bs fr ge gl gr ju lu ne nw ow sg sh so sz tg ti ur vd vs zg zh'.split(' ');
 
@@ -28,7 +30,7 @@ const WORD_SYNONYMS = new Map(
 );
 
 /** Splits into lower-case words without accents, post office numbers or a canton suffix. */
-export function splitTownName(name: string): string[] {
+function splitTownName(name: string): string[] {
   const words = name
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')
@@ -40,13 +42,20 @@ export function splitTownName(name: string): string[] {
     .map((word) => WORD_SYNONYMS.get(word) ?? word);
 }
 
+/** Only this comparison tells `Mur (Vully) VD` from `Mur (Vully) FR`, which share a postcode. */
+export function isIdenticalTown(typedName: string, officialName: string): boolean {
+  return normalizeText(typedName).toLowerCase() === officialName.toLowerCase();
+}
+
 /** True for the same name, however it is spaced: `StGallen` and `St. Gallen`. */
-export function isSameTown(typedWords: string[], officialName: string): boolean {
-  return typedWords.join('') === splitTownName(officialName).join('');
+export function isSameTown(typedName: string, officialName: string): boolean {
+  return splitTownName(typedName).join('') === splitTownName(officialName).join('');
 }
 
 /** True if one name shortens the other: `Bienne` and `Biel/Bienne`, `Zürich Oerlikon` and `Zürich`. */
-export function isSimilarTown(typedWords: string[], officialName: string): boolean {
+export function isSimilarTown(typedName: string, officialName: string): boolean {
+  const typedWords = splitTownName(typedName);
+  if (typedWords.length === 0) return false;
   const officialWords = splitTownName(officialName);
   return (
     typedWords.every((word) => officialWords.includes(word)) ||

@@ -1,9 +1,10 @@
 import * as v from 'valibot';
 import {
   createAddressValues,
+  namedAddressFormSchema,
   postalAddressFormSchema,
   recipientFormSchema,
-  streetAddressFormSchema,
+  rentalAddressFormSchema,
   type AddressFormValues,
 } from '../address/addressForm';
 import type { Address } from '../address/addressSchema';
@@ -71,6 +72,21 @@ const tenantNameSchema = v.pipe(
   v.maxLength(tenantLimits.maxNameLength, 'tooLong'),
 );
 
+const directPartiesSchema = v.object({
+  tenantNames: v.array(tenantNameSchema),
+  rentalAddress: rentalAddressFormSchema,
+  returnAddress: v.nullable(postalAddressFormSchema),
+  landlord: v.nullable(recipientFormSchema),
+  propertyManager: v.nullable(recipientFormSchema),
+  letterLanguage: v.picklist(letterLanguages),
+});
+
+/** The manager receives the letter, so the landlord's address need not fit the window. */
+const managedPartiesSchema = v.object({
+  ...directPartiesSchema.entries,
+  landlord: v.nullable(namedAddressFormSchema),
+});
+
 /** Sections that the tenant switched off keep their text in the form and are not validated. */
 export const partiesFormSchema = v.pipe(
   v.custom<PartyValues>(() => true),
@@ -82,12 +98,7 @@ export const partiesFormSchema = v.pipe(
     propertyManager: values.recipientKind === 'landlord' ? null : values.propertyManager,
     letterLanguage: selectLetterLanguage(values),
   })),
-  v.object({
-    tenantNames: v.array(tenantNameSchema),
-    rentalAddress: streetAddressFormSchema,
-    returnAddress: v.nullable(postalAddressFormSchema),
-    landlord: v.nullable(recipientFormSchema),
-    propertyManager: v.nullable(recipientFormSchema),
-    letterLanguage: v.picklist(letterLanguages),
-  }),
+  v.lazy((parties) =>
+    (parties as Parties).propertyManager ? managedPartiesSchema : directPartiesSchema,
+  ),
 );

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createDraftCase, createLease, createParties } from '../../fixtures/caseFixtures';
 import { getCurrentRouteName, openScreen, readStoredCases, renderApp } from '../support/renderApp';
 import { fillField, openStep, pressControl } from './wizardSteps';
@@ -38,6 +38,35 @@ test('typed parties are stored in their clean form, and signing follows', async 
   expect(await readCase(platform)).toMatchObject({
     parties: createParties({ tenantNames: ['Anna Muster'] }),
   });
+  expect(getCurrentRouteName()).toBe('Signatures');
+});
+
+test('autofill, which changes several fields before the next render, keeps them all', async () => {
+  await openStep('Parties', createDraftCase());
+  const getInput = (field) => screen.getByLabelText(`Rented home: ${field}`);
+
+  await act(async () => {
+    fireEvent.changeText(getInput('Street'), 'Seeweg 8');
+    fireEvent.changeText(getInput('Postcode'), '1008');
+    fireEvent.changeText(getInput('Town'), 'Prilly');
+  });
+
+  expect(getInput('Street')).toHaveDisplayValue('Seeweg 8');
+  expect(getInput('Postcode')).toHaveDisplayValue('1008');
+  expect(getInput('Town')).toHaveDisplayValue('Prilly');
+});
+
+test('a landlord who is only named in the letter need not fit the envelope window', async () => {
+  const { landlord } = createParties();
+  const name = 'Anlagestiftung der Pensionskasse Muster für schweizerische Wohnimmobilien';
+  const parties = createParties({
+    propertyManager: landlord,
+    landlord: { ...landlord, name, careOf: 'Muster Verwaltung AG', poBox: 'Postfach 12' },
+  });
+  await openStep('Parties', createDraftCase({ parties }));
+
+  await pressControl('Next');
+
   expect(getCurrentRouteName()).toBe('Signatures');
 });
 
