@@ -18,6 +18,8 @@ export const wizardLease = {
     cpiMonth: 'Monat des Landesindex',
     help: 'Wo finde ich das?',
     leaseType: 'Art des Mietvertrags',
+    indexedRateHint:
+      'Nennen Ihre Indexerhöhungen keinen Referenzzinssatz, wählen Sie oben den aus dem Vertrag.',
     termEnd: 'Erster möglicher Kündigungstermin',
     termEndHint:
       'Der letzte Tag der festen Dauer. Wurde sie erneuert, das Ende der laufenden Dauer.',
@@ -118,7 +120,7 @@ export const wizardLease = {
       },
       rate: {
         title: 'Referenzzinssatz',
-        text: 'Oft auch «Hypothekarzins». Es zählt der Satz, der dort steht, auch wenn der offizielle ein anderer war.',
+        text: 'Oft auch «Hypothekarzins». Es zählt der Satz, der dort steht, auch wenn der amtliche ein anderer war.',
       },
       cpi: {
         title: 'Monat des Landesindex',
@@ -131,7 +133,7 @@ export const wizardLease = {
     },
     missingTitle: 'Kein Zinssatz oder Index genannt?',
     missingText:
-      'Geben Sie nur Mietzins und Datum ein. Senkli ergänzt die offiziellen Werte von damals.',
+      'Geben Sie nur Mietzins und Datum ein. Senkli ergänzt die amtlichen Werte von damals.',
     done: 'Zurück zur Eingabe',
   },
 };

@@ -17,6 +17,8 @@ export const wizardLease = {
     cpiMonth: 'Price index month',
     help: 'Where do I find this?',
     leaseType: 'Type of lease',
+    indexedRateHint:
+      'If your index increases name no reference rate, choose the one from your lease above.',
     termEnd: 'First possible termination date',
     termEndHint: 'The last day of the term. If it was renewed, the end of the current term.',
     noticeDate: 'Date printed on that notice or lease (optional)',

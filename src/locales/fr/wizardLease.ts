@@ -17,6 +17,8 @@ export const wizardLease = {
     cpiMonth: 'Mois de l’indice des prix',
     help: 'Où trouver ces données\u00a0?',
     leaseType: 'Type de bail',
+    indexedRateHint:
+      'Si vos avis d’indexation n’indiquent aucun taux de référence, choisissez plus haut celui du bail.',
     termEnd: 'Premier terme de résiliation',
     termEndHint:
       'Le dernier jour de la durée convenue. Si elle a été reconduite, la fin de la période en cours.',

@@ -17,6 +17,8 @@ export const wizardLease = {
     cpiMonth: 'Mese dell’indice dei prezzi',
     help: 'Dove trovo questi dati?',
     leaseType: 'Tipo di contratto',
+    indexedRateHint:
+      'Se gli avvisi di indicizzazione non indicano un tasso di riferimento, scelga sopra quello del contratto.',
     termEnd: 'Prima scadenza di disdetta',
     termEndHint:
       'L’ultimo giorno della durata pattuita. Se è stata rinnovata, la fine del periodo in corso.',

@@ -13,13 +13,18 @@ import { LeaseTypeField } from '../../components/lease/LeaseTypeField';
 import { NoticeDateField } from '../../components/lease/NoticeDateField';
 import { Button } from '../../components/ui/Button';
 import { LinkButton } from '../../components/ui/LinkButton';
+import { Notice } from '../../components/ui/Notice';
 import { useLeaseForm } from '../../hooks/wizard/useLeaseForm';
 import { navigationRef } from '../../navigation/Stack';
 import { getWizardHeaderProps, openWizardStep } from '../../navigation/wizardNavigation';
 import type { RentCase } from '../../utils/case/caseSchema';
 import { hasInitialTerm } from '../../utils/case/leaseSchema';
 import { getFirstDayOfMonth, toYearMonth, type YearMonth } from '../../utils/dates/isoDate';
-import { getMaxAdjustmentDate, MIN_LEASE_DATE } from '../../utils/wizard/leaseForm';
+import {
+  changeAdjustmentDate,
+  getMaxAdjustmentDate,
+  MIN_LEASE_DATE,
+} from '../../utils/wizard/leaseForm';
 
 interface LeaseFormProps {
   rentCase: RentCase;
@@ -84,7 +89,7 @@ export const LeaseForm = memo(function LeaseForm({ rentCase, ensureStored }: Lea
         initialDate={getFirstDayOfMonth(toYearMonth(today))}
         minimumDate={MIN_LEASE_DATE}
         maximumDate={getMaxAdjustmentDate(today)}
-        onChange={(date) => changeValues({ lastAdjustmentDate: date })}
+        onChange={(date) => changeValues(changeAdjustmentDate(values, date, officialData))}
       />
       <BaseRateField
         rateHistory={officialData.rateHistory}
@@ -112,6 +117,9 @@ export const LeaseForm = memo(function LeaseForm({ rentCase, ensureStored }: Lea
         value={values.leaseType}
         onChange={(leaseType) => changeValues({ leaseType })}
       />
+      {values.leaseType === 'indexed' && (
+        <Notice tone="accent" text={t('wizard.lease.indexedRateHint')} />
+      )}
       {hasInitialTerm(values.leaseType) && (
         <DateField
           label={t('wizard.lease.termEnd')}

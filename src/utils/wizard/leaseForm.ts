@@ -87,6 +87,23 @@ export function applyPrefill(values: LeaseFormValues, { rateHistory, cpiSeries }
   };
 }
 
+/**
+ * Returns the changes for a new adjustment date. They drop what belonged to the previous date: a
+ * notice date too old for the new one, and a rate that only confirmed the prefilled one.
+ */
+export function changeAdjustmentDate(
+  values: LeaseFormValues,
+  lastAdjustmentDate: IsoDate,
+  officialData: OfficialData,
+): Partial<LeaseFormValues> {
+  const minNoticeDate = addMonthsToDate(lastAdjustmentDate, -MAX_ANNOUNCEMENT_MONTH_COUNT);
+  const noticeDate =
+    values.noticeDate && values.noticeDate >= minNoticeDate ? values.noticeDate : null;
+  const changes = { lastAdjustmentDate, noticeDate };
+  const prefilledRate = applyPrefill({ ...values, chosenRate: null }, officialData).baseRate;
+  return values.chosenRate === prefilledRate ? { ...changes, chosenRate: null } : changes;
+}
+
 /** Its output is the lease without the terms that are edited on the result. */
 export function createLeaseFormSchema({ officialData, today }: ClaimBasis) {
   const dateSchema = v.pipe(v.string('dateMissing'), v.minValue(MIN_LEASE_DATE, 'dateTooEarly'));

@@ -81,6 +81,33 @@ test('a chosen rate and month stay when the date changes', async () => {
   });
 });
 
+test('a suggested rate that was confirmed follows a corrected date', async () => {
+  await renderApp();
+  await enterLease('2150', '2026-04-01');
+  await pressControl('Show my result');
+  await pressControl('Confirm 1.25 %');
+  await pressControl('Change my entries');
+
+  await fillField(DATE_LABEL, '2024-07-01');
+  await pressControl('Show my result');
+
+  expect(screen.getByLabelText('Your saving per month: CHF 89.25')).toBeOnTheScreen();
+});
+
+test('the notice date of an earlier rent change does not prefill a later one', async () => {
+  const platform = await renderApp();
+  await enterLease('2150', '2020-07-01');
+  await fillField(NOTICE_LABEL, '2020-03-15');
+
+  await fillField(DATE_LABEL, '2024-07-01');
+
+  expect(await submitLease(platform)).toMatchObject({
+    noticeDate: null,
+    baseRateBasisPoints: 175,
+    baseCpiMonth: '2024-06',
+  });
+});
+
 test('errors are listed in the summary and at their fields, and the text stays', async () => {
   await renderApp();
   await pressControl('Check your claim');
@@ -121,6 +148,7 @@ test('an indexed lease claims for the end of its term', async () => {
   await pressControl('Change: Type of lease');
   await pressControl('Indexed rent', 'radio');
   await fillField('First possible termination date', '2029-06-30');
+  expect(screen.getByText(/^If your index increases name no reference rate/)).toBeOnTheScreen();
 
   await pressControl('Show my result');
 
