@@ -62,7 +62,7 @@ export const officialData: Catalogue['officialData'] = {
       rate: 'Referenz\u00adzinssatz',
       cpi: 'Landesindex der Konsumenten\u00adpreise',
       cpiCredit: 'Quelle: Bundesamt für Statistik (BFS), Landesindex der Konsumentenpreise',
-      cpiStatus: 'Neuster Monat: {{month}}',
+      cpiStatus: 'Neuester Monat: {{month}}',
     },
     bwoCredit: 'Quelle: Bundesamt für Wohnungswesen (BWO)',
     law: {

@@ -1,11 +1,11 @@
 export const wizardDetails = {
   explain: {
     rate: {
-      text: 'Jedes Viertelprozent ändert den Mietzins: unter einem Zinssatz von 5\u00a0% um {{low}}\u00a0%, bis 6\u00a0% um {{middle}}\u00a0% und darüber um {{high}}\u00a0%. Die Schritte werden addiert. Eine Senkung macht diese Erhöhung rückgängig und ist deshalb etwas kleiner.',
+      text: 'Jedes Viertelprozent ändert den Mietzins: unter einem Zinssatz von 5\u00a0% um {{low}}\u00a0%, bis 6\u00a0% um {{middle}}\u00a0% und darüber um {{high}}\u00a0%. Die Stufen werden addiert. Eine Senkung macht diese Erhöhung rückgängig und ist deshalb etwas kleiner.',
       baseRate: 'Basis Ihrer Miete',
       currentRate: 'Zinssatz seit {{date}}',
-      steps_one: '{{count}} Schritt',
-      steps_other: '{{count}} Schritte',
+      steps_one: '{{count}} Stufe',
+      steps_other: '{{count}} Stufen',
       reduction: 'Senkung: {{sum}} ÷ {{total}}',
       source: 'Bundesamt für Wohnungswesen',
     },

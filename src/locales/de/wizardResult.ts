@@ -30,7 +30,7 @@ export const wizardResult = {
     payback_other: 'Nach {{count}} Monaten wieder eingespart',
     defences: 'Nicht eingerechnet',
     defencesSummary: 'Vorbehalte, Mehrleistungen, ungenügende Rendite, Ortsüblichkeit',
-    officialData: 'Offizielle Zahlen',
+    officialData: 'Amtliche Zahlen',
     officialDataDetail: 'Zinssatz Stand {{date}}, Index {{month}}',
     distantDate:
       'Es eilt nicht. Zinssatz und Preise können sich noch ändern. Sie können auch kurz vor dem {{date}} erneut prüfen.',
@@ -45,7 +45,7 @@ export const wizardResult = {
     },
     missingCpi: {
       title: 'Dieser Index ist noch nicht veröffentlicht',
-      text: 'Für {{month}} gibt es keinen offiziellen Landesindex, und Senkli schätzt nie. Der neueste ist {{newestMonth}}.',
+      text: 'Für {{month}} gibt es keinen amtlichen Landesindex, und Senkli schätzt nie. Der neueste ist {{newestMonth}}.',
     },
     changeEntries: 'Angaben ändern',
   },

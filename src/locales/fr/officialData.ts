@@ -31,7 +31,7 @@ export const officialData: Catalogue['officialData'] = {
     nextPublicationToday: 'Aujourd’hui, vers 8 heures',
     stepsBelow_one: '{{count}} palier sous votre taux',
     stepsBelow_other: '{{count}} paliers sous votre taux',
-    stepsBelowText: 'Le renchérissement et les frais comptent aussi.',
+    stepsBelowText: 'Le renchérissement et les coûts comptent aussi.',
     notBelow: 'Pas inférieur à votre taux',
     notBelowText: 'Une nouvelle demande suppose un taux inférieur à {{rate}}.',
     changes: 'Tous les changements',

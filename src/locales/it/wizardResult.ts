@@ -1,6 +1,6 @@
 export const wizardResult = {
   result: {
-    title: 'Può chiedere di meno',
+    title: 'La sua pigione può scendere',
     selfSentTitle: 'Il suo diritto all’invio',
     selfSentText:
       'Calcolato al giorno della sua richiesta ({{date}}). Le lettere successive citano questa pigione e questa data. Può cambiare la data qui sotto.',
