@@ -5,10 +5,10 @@ export interface PickedPhoto {
   height: number;
 }
 
-export type CameraResult =
+type CameraResult =
   { kind: 'taken'; photo: PickedPhoto } | { kind: 'cancelled' } | { kind: 'permissionDenied' };
 
-export interface EncodedPhoto {
+interface EncodedPhoto {
   jpegBytes: Uint8Array;
   width: number;
   height: number;
