@@ -47,6 +47,7 @@ const useStyles = createStylesHook((colors) => ({
   chip: {
     minHeight: minHeights.touchTarget,
     minWidth: minHeights.touchTarget,
+    maxWidth: '100%',
     paddingHorizontal: 16,
     paddingVertical: 4,
     justifyContent: 'center',

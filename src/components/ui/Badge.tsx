@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet, View } from 'react-native';
 import { tones, type Tone } from '../../theme/colors';
 import { useColors } from '../../theme/useColors';
+import { useIsTextLarge } from '../../theme/useIsTextLarge';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 
@@ -13,10 +14,11 @@ interface BadgeProps {
 
 export function Badge({ label, tone, icon }: BadgeProps) {
   const colors = useColors();
+  const isTextLarge = useIsTextLarge();
   const { foreground, tint } = tones[tone];
   return (
     <View style={[styles.badge, { backgroundColor: colors[tint] }]}>
-      {icon && <Icon icon={icon} color={foreground} size={15} />}
+      {icon && !isTextLarge && <Icon icon={icon} color={foreground} size={15} />}
       <AppText variant="secondary" weight="semibold" color={foreground}>
         {label}
       </AppText>

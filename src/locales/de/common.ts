@@ -24,9 +24,9 @@ export const common: Catalogue['common'] = {
     text: 'Es wurde nichts geändert oder gelöscht. Versuchen Sie es erneut oder starten Sie Ihr Telefon neu.',
   },
   letterKinds: {
-    request: 'Herabsetzungsbegehren',
+    request: 'Herabsetzungs\u00adbegehren',
     reminder: 'Erinnerung',
     docRequest: 'Anfrage nach Belegen',
-    conciliation: 'Schlichtungsgesuch',
+    conciliation: 'Schlichtungs\u00adgesuch',
   },
 };
