@@ -1,5 +1,5 @@
 import { maxPageCounts } from '../api/endpoints';
-import { getCaseDeadlines, getFilingDate, type CaseDeadlines } from '../case/caseDeadlines';
+import { getCaseDeadlines, isCaseFiled, type CaseDeadlines } from '../case/caseDeadlines';
 import { findActiveLetter, getRequestTerms } from '../case/caseLetters';
 import type { RentCase } from '../case/caseSchema';
 import type { IsoDate } from '../dates/isoDate';
@@ -26,7 +26,7 @@ export function getFilingTiming(
   deadlines: CaseDeadlines,
   today: IsoDate,
 ): FilingTiming {
-  if (getFilingDate(rentCase) ?? rentCase.conciliation?.hearingDate) return 'filed';
+  if (isCaseFiled(rentCase)) return 'filed';
   if (today > deadlines.lateFilingDeadline) return 'missed';
   if (today > deadlines.filingDeadline) return 'mayStillBeInTime';
   return today < deadlines.firstFilingDate ? 'tooEarly' : 'inTime';
