@@ -9,11 +9,12 @@ import { IconTile } from '../ui/IconTile';
 interface TopicCardProps {
   icon: LucideIcon;
   title: string;
-  children: ReactNode;
+  text?: string;
+  children?: ReactNode;
 }
 
-/** One subject of the privacy notice or the terms. */
-export function TopicCard({ icon, title, children }: TopicCardProps) {
+/** One subject of the privacy notice, the terms or the disclaimer. */
+export function TopicCard({ icon, title, text, children }: TopicCardProps) {
   const isTextLarge = useIsTextLarge();
   return (
     <Card>
@@ -23,6 +24,11 @@ export function TopicCard({ icon, title, children }: TopicCardProps) {
           {title}
         </AppText>
       </View>
+      {text ? (
+        <AppText variant="secondary" color="textSecondary">
+          {text}
+        </AppText>
+      ) : null}
       {children}
     </Card>
   );

@@ -3,7 +3,7 @@ import Scale from 'lucide-react-native/icons/scale';
 import { useTranslation } from 'react-i18next';
 import { Header } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
-import { DisclaimerCard } from '../../components/officialData/DisclaimerCard';
+import { TopicCard } from '../../components/settings/TopicCard';
 import type { ScreenProps } from '../../navigation/Stack';
 import { DirectorySourcesSection, FigureSourcesSection } from './DataSourceSections';
 import { PracticeSourcesSection, StatuteSourcesSection } from './LegalSourceSections';
@@ -12,12 +12,12 @@ export function SourcesScreen({ navigation }: ScreenProps<'Sources'>) {
   const { t } = useTranslation();
   return (
     <Screen header={<Header title={t('officialData.sources.title')} onBack={navigation.goBack} />}>
-      <DisclaimerCard
+      <TopicCard
         icon={Compass}
         title={t('officialData.sources.independence.title')}
         text={t('officialData.sources.independence.text')}
       />
-      <DisclaimerCard
+      <TopicCard
         icon={Scale}
         title={t('officialData.sources.advice.title')}
         text={t('officialData.sources.advice.text')}

@@ -45,11 +45,11 @@ export function PrivacyScreen({ navigation }: ScreenProps<'Privacy'>) {
           ))}
         </TopicCard>
       ))}
-      <TopicCard icon={ShieldCheck} title={t('settings.privacy.rights.title')}>
-        <AppText variant="secondary" color="textSecondary">
-          {t('settings.privacy.rights.text')}
-        </AppText>
-      </TopicCard>
+      <TopicCard
+        icon={ShieldCheck}
+        title={t('settings.privacy.rights.title')}
+        text={t('settings.privacy.rights.text')}
+      />
       <OperatorCard title={t('settings.privacy.operator')} />
     </Screen>
   );

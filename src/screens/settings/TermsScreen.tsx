@@ -8,7 +8,6 @@ import { useTranslation } from 'react-i18next';
 import { Header } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
 import { TopicCard } from '../../components/settings/TopicCard';
-import { AppText } from '../../components/ui/AppText';
 import type { ScreenProps } from '../../navigation/Stack';
 import { formatChf } from '../../utils/format/formatNumbers';
 import {
@@ -43,11 +42,12 @@ export function TermsScreen({ navigation }: ScreenProps<'Terms'>) {
       title={t('settings.terms.heading')}
     >
       {sections.map(({ name, icon }) => (
-        <TopicCard key={name} icon={icon} title={t(`settings.terms.sections.${name}.title`)}>
-          <AppText variant="secondary" color="textSecondary">
-            {t(`settings.terms.sections.${name}.text`, prices)}
-          </AppText>
-        </TopicCard>
+        <TopicCard
+          key={name}
+          icon={icon}
+          title={t(`settings.terms.sections.${name}.title`)}
+          text={t(`settings.terms.sections.${name}.text`, prices)}
+        />
       ))}
       <OperatorCard title={t('settings.terms.operator')} />
     </Screen>
