@@ -33,12 +33,12 @@ export const help: Catalogue['settings']['help'] = {
     refusal: {
       question: 'E se il locatore rifiuta o non risponde?',
       answer:
-        'Il locatore ha 30 giorni per rispondere. Dopo un rifiuto, un’offerta parziale o il silenzio, lei ha 30 giorni per chiedere la conciliazione, che è gratuita. La sua pratica indica l’ultimo giorno.',
+        'Il locatore ha 30 giorni per rispondere. Dopo un rifiuto, un’offerta parziale o il silenzio, lei ha 30 giorni per chiedere la conciliazione, che è gratuita. Il suo caso indica l’ultimo giorno.',
     },
     newPhone: {
       question: 'E se cambio telefono?',
       answer:
-        'Le sue pratiche esistono solo su questo telefono e nessun backup le ripristina. Esporti i dati nelle impostazioni per conservare le lettere. Sul nuovo telefono può inserire una richiesta già spedita per seguirne i termini.',
+        'I suoi casi esistono solo su questo telefono e nessun backup li ripristina. Esporti i dati nelle impostazioni per conservare le lettere. Sul nuovo telefono può inserire una richiesta già spedita per seguirne i termini.',
     },
   },
 };

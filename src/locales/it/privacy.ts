@@ -2,9 +2,9 @@ import type { Catalogue } from '../Catalogue';
 
 export const privacy: Catalogue['settings']['privacy'] = {
   title: 'Protezione dei dati',
-  heading: 'Le sue pratiche restano su questo telefono',
+  heading: 'I suoi casi restano su questo telefono',
   introduction:
-    'Sono salvate in forma cifrata. Non ci sono account, pubblicità né tracciamento. Solo quanto segue lascia il telefono.',
+    'Sono salvati in forma cifrata. Non ci sono account, pubblicità né tracciamento. Solo quanto segue lascia il telefono.',
   labels: { data: 'Che cosa', recipient: 'A chi', retention: 'Per quanto tempo' },
   transfers: {
     connection: {

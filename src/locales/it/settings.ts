@@ -28,19 +28,19 @@ export const settings: Catalogue['settings'] = {
   },
   exportData: {
     title: 'Esporta i miei dati',
-    subtitle: 'Pratiche, lettere e foto in un file ZIP',
-    nothing: 'Non ha ancora pratiche da esportare.',
+    subtitle: 'Casi, lettere e foto in un file ZIP',
+    nothing: 'Non ha ancora casi da esportare.',
     incomplete_one: 'Un elemento era illeggibile e manca nell’esportazione.',
     incomplete_other: '{{count}} elementi erano illeggibili e mancano nell’esportazione.',
   },
   deleteData: {
     title: 'Elimina tutti i dati',
     question: 'Eliminare tutti i dati?',
-    text: 'Vengono eliminati pratiche, firme, lettere, foto, promemoria e l’avviso sul tasso. L’operazione è irreversibile.',
+    text: 'Vengono eliminati casi, firme, lettere, foto, promemoria e l’avviso sul tasso. L’operazione è irreversibile.',
     queuedTitle_one: 'Una lettera pagata partirà comunque',
     queuedTitle_other: '{{count}} lettere pagate partiranno comunque',
     queuedText:
-      'In seguito non potrà più seguire né annullare nulla. Per fermare una lettera, la annulli prima nella sua pratica.',
+      'In seguito non potrà più seguire né annullare nulla. Per fermare una lettera, la annulli prima nel suo caso.',
     pendingPayment: 'Un pagamento è ancora aperto. Se va a buon fine, la lettera partirà.',
     openRefund: 'Il rimborso le sarà versato comunque.',
     openDeadlines: 'I termini continuano a decorrere, ma Senkli non glieli ricorderà più.',
@@ -55,7 +55,7 @@ export const settings: Catalogue['settings'] = {
   version: 'Senkli, versione {{version}}',
   crash: {
     title: 'Qualcosa è andato storto',
-    text: 'Le sue pratiche e le sue lettere sono al sicuro, e le lettere pagate partiranno. Se succede di nuovo, ci scriva.',
+    text: 'I suoi casi e le sue lettere sono al sicuro, e le lettere pagate partiranno. Se succede di nuovo, ci scriva.',
     restart: 'Torna all’inizio',
   },
   help,

@@ -18,7 +18,7 @@ export const terms: Catalogue['settings']['terms'] = {
     },
     refunds: {
       title: 'Annullamento e rimborso',
-      text: 'Può annullare una lettera pagata nella sua pratica finché la tipografia può ancora fermarla. Rimborsiamo allora l’intero prezzo, come facciamo automaticamente se la lettera non può partire. Una lettera spedita non è rimborsata, nemmeno se torna indietro o se il locatore rifiuta.',
+      text: 'Può annullare una lettera pagata nel suo caso finché la tipografia può ancora fermarla. Rimborsiamo allora l’intero prezzo, come facciamo automaticamente se la lettera non può partire. Una lettera spedita non è rimborsata, nemmeno se torna indietro o se il locatore rifiuta.',
     },
     responsibility: {
       title: 'La sua parte',
