@@ -23,7 +23,7 @@ export function useHeroContent(summary: CaseSummary, today: IsoDate): HeroConten
   const { rentCase, status, nextDeadline, claimedSavingCents } = summary;
 
   function formatDateText(
-    key: 'due' | 'dueProvisional' | 'by' | 'on' | 'sendBy' | 'safeDateWas' | 'from',
+    key: 'due' | 'dueProvisional' | 'by' | 'on' | 'sendBy' | 'deadline' | 'safeDateWas' | 'from',
     date: IsoDate,
   ) {
     return t(`cases.detail.hero.${key}`, { date: formatDate(date, 'medium') });
@@ -74,7 +74,7 @@ export function useHeroContent(summary: CaseSummary, today: IsoDate): HeroConten
   };
   if (!nextDeadline || status === 'queued') return statusContent;
   if (status === 'filingQueued') {
-    return { ...statusContent, dateText: formatDateText('by', nextDeadline.date) };
+    return { ...statusContent, dateText: formatDateText('deadline', nextDeadline.date) };
   }
   if (status === 'filingLate') {
     return {

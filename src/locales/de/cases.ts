@@ -22,6 +22,7 @@ export const cases: Catalogue['cases'] = {
       by: 'Bis {{date}}',
       on: 'Am {{date}}',
       sendBy: 'Senden bis {{date}}',
+      deadline: 'Frist: {{date}}',
       safeDateWas: 'Sicheres Datum: {{date}}',
       from: 'Ab {{date}}',
       savedPerMonth: '{{amount}} weniger pro Monat',
@@ -53,7 +54,7 @@ export const cases: Catalogue['cases'] = {
     answerQuestion: 'Ist eine Antwort eingetroffen?',
     answerQuestionText: 'Eine Ablehnung oder eine teilweise Zusage verkürzt Ihre Frist.',
     unsavedAnswer: 'Die Antwort ist nicht gespeichert',
-    unsavedAnswerText: 'Mit ihr ist Ihr letzter Tag für die Schlichtung der {{date}}.',
+    unsavedAnswerText: 'Nach Ihren Angaben ist der letzte Tag für die Schlichtung der {{date}}.',
     reviewAnswer: 'Prüfen und speichern',
     discardAnswer: 'Verwerfen',
     followUpPrompts: {

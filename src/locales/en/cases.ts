@@ -69,6 +69,7 @@ export const cases = {
       by: 'By {{date}}',
       on: 'On {{date}}',
       sendBy: 'Send by {{date}}',
+      deadline: 'Deadline: {{date}}',
       safeDateWas: 'Safe date was {{date}}',
       from: 'From {{date}}',
       savedPerMonth: '{{amount}} less a month',

@@ -22,6 +22,7 @@ export const cases: Catalogue['cases'] = {
       by: 'D’ici au {{date}}',
       on: 'Le {{date}}',
       sendBy: 'À envoyer d’ici au {{date}}',
+      deadline: 'Délai\u00a0: {{date}}',
       safeDateWas: 'Date sûre\u00a0: {{date}}',
       from: 'Dès le {{date}}',
       savedPerMonth: '{{amount}} de moins par mois',

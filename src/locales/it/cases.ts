@@ -22,6 +22,7 @@ export const cases: Catalogue['cases'] = {
       by: 'Termine: {{date}}',
       on: 'Data: {{date}}',
       sendBy: 'Da inviare entro: {{date}}',
+      deadline: 'Termine: {{date}}',
       safeDateWas: 'Data sicura: {{date}}',
       from: 'Inizio: {{date}}',
       savedPerMonth: '{{amount}} in meno al mese',
