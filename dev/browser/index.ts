@@ -6,8 +6,10 @@ import { setUpAutomation } from './automation/setUpAutomation';
 import { createBrowserServices } from './services/createBrowserServices';
 import { BrowserDatePicker } from './views/BrowserDatePicker';
 import { BrowserPdfView } from './views/BrowserPdfView';
+import { restyleSwitches } from './views/restyleSwitches';
 
 async function startApp() {
+  restyleSwitches();
   const services = await createBrowserServices();
   await setUpAutomation(services);
   performance.mark('createApp');
