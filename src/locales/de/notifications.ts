@@ -33,7 +33,8 @@ export const notifications: Catalogue['notifications'] = {
   },
   calendar: {
     title: 'Zum Kalender hinzufügen',
-    subtitle: 'Mit Hinweis am Vortag',
+    subtitle:
+      'Als Kalender\u00addatei. Wird Ihr Kalender nicht angeboten, senden Sie sie sich per E-Mail.',
     fileName: 'Senkli-Fristen',
     responseDeadline: {
       title: 'Antwort der Vermieterschaft fällig',

@@ -31,7 +31,7 @@ export const notifications = {
   },
   calendar: {
     title: 'Add to calendar',
-    subtitle: 'With an alert the day before',
+    subtitle: 'As a calendar file. If your calendar is not offered, e-mail it to yourself.',
     fileName: 'Senkli-deadlines',
     responseDeadline: {
       title: 'Landlord’s answer due',

@@ -33,7 +33,7 @@ export const notifications: Catalogue['notifications'] = {
   },
   calendar: {
     title: 'Ajouter au calendrier',
-    subtitle: 'Avec une alerte la veille',
+    subtitle: 'En fichier. Si votre calendrier n’est pas proposé, envoyez-le-vous par e-mail.',
     fileName: 'Senkli-delais',
     responseDeadline: {
       title: 'Réponse du bailleur attendue',

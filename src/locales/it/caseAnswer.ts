@@ -74,7 +74,7 @@ export const caseAnswer: Catalogue['cases']['answer'] = {
   saveAndCheck: 'Salva e verifica l’offerta',
   remove: 'Rimuovi questa risposta',
   removeTitle: 'Rimuovere questa risposta?',
-  removeText: 'La pratica torna in attesa di risposta e i promemoria riprendono.',
+  removeText: 'Il caso torna in attesa di risposta e i promemoria riprendono.',
   removeConfirm: 'Rimuovi',
   errors: {
     kindMissing: 'Scelga che cosa ha risposto il locatore.',

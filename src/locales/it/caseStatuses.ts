@@ -108,10 +108,10 @@ export const caseStatuses: Catalogue['cases']['statuses'] = {
   },
   replaced: {
     badge: 'Sostituita',
-    nextStep: 'Ha iniziato una nuova richiesta. Questa pratica conserva le lettere precedenti.',
+    nextStep: 'Ha iniziato una nuova richiesta. Questo caso conserva le lettere precedenti.',
   },
   closed: {
-    badge: 'Pratica chiusa',
-    nextStep: 'Non riceve promemoria per questa pratica. Le lettere restano su questo telefono.',
+    badge: 'Caso chiuso',
+    nextStep: 'Non riceve promemoria per questo caso. Le lettere restano su questo telefono.',
   },
 };

@@ -33,7 +33,7 @@ export const notifications: Catalogue['notifications'] = {
   },
   calendar: {
     title: 'Aggiungi al calendario',
-    subtitle: 'Con un avviso il giorno prima',
+    subtitle: 'Come file. Se il calendario non è tra le opzioni, se lo invii per e-mail.',
     fileName: 'Senkli-termini',
     responseDeadline: {
       title: 'Termine di risposta del locatore',
