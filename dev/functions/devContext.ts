@@ -3,6 +3,7 @@ import { getFirestore } from 'firebase-admin/firestore';
 import { cloudLogger } from '../../functions/src/providers/cloudLogger';
 import type { ServerContext } from '../../functions/src/ServerContext';
 import { readClockOffsetMs } from '../server/devClock';
+import { officialDataFixture } from '../shared/officialDataFixture';
 import { getProjectId, type StackAddress } from '../shared/stackAddresses';
 
 /** Inserted by `buildFunctions`. */
@@ -18,4 +19,5 @@ export const devContext: ServerContext = {
   firestore: getFirestore(app),
   clock: { getNow: () => new Date(Date.now() + readClockOffsetMs(STACK_SETTINGS.clockPath)) },
   logger: cloudLogger,
+  bundledOfficialData: officialDataFixture,
 };

@@ -4,6 +4,7 @@ import { phoneViews } from '../../src/components/platform/phoneViews';
 import { createApp } from '../../src/createApp';
 import { createPhoneServices } from '../../src/services/createPhoneServices';
 import { createFakePushChannel } from '../fakes/push/app/createFakePushChannel';
+import { officialDataFixture } from '../shared/officialDataFixture';
 import { createRemoteClock } from '../shared/remoteClock';
 import { sampleReleaseInfo } from '../shared/sampleReleaseInfo';
 import { getFunctionsUrl, getServiceUrl, parseStackAddress } from '../shared/stackAddresses';
@@ -27,6 +28,12 @@ export async function createPhoneApp(): Promise<ComponentType> {
     secretStore: phoneServices.secretStore,
   });
 
-  const App = createApp({ services: { ...phoneServices, clock, pushChannel }, views: phoneViews });
+  const services = {
+    ...phoneServices,
+    clock,
+    pushChannel,
+    bundledOfficialData: officialDataFixture,
+  };
+  const App = createApp({ services, views: phoneViews });
   return withNotificationTray(App, pushChannel);
 }

@@ -1,6 +1,7 @@
 import { parseArgs } from 'node:util';
 import { initializeApp } from 'firebase-admin/app';
 import { getFirestore } from 'firebase-admin/firestore';
+import { bundledOfficialData } from '../../src/data/bundledOfficialData';
 import { cloudLogger } from '../src/providers/cloudLogger';
 import { createOfficialDataSource } from '../src/providers/officialData/createOfficialDataSource';
 import { printReport } from './officialData/printReport';
@@ -16,6 +17,7 @@ async function runCommandLine(): Promise<string[]> {
     firestore: getFirestore(initializeApp({ projectId: values.project })),
     clock: { getNow: () => new Date() },
     logger: cloudLogger,
+    bundledOfficialData,
   };
   const command = { args: positionals, shouldApply: values.apply };
   return runOperatorCommand(context, createOfficialDataSource(), command);

@@ -1,4 +1,5 @@
 import type { Firestore } from 'firebase-admin/firestore';
+import type { OfficialData } from '../../src/utils/officialData/officialDataSchema';
 
 /** Structured log fields. They never hold a name, an address, a token or letter text. */
 export type LogFields = Record<string, string | number | boolean | null>;
@@ -15,4 +16,6 @@ export interface ServerContext {
   firestore: Firestore;
   clock: { getNow(): Date };
   logger: Logger;
+  /** The last good official figures until the first refresh has stored any. */
+  bundledOfficialData: OfficialData;
 }

@@ -1,3 +1,4 @@
+import type { OfficialData } from '../utils/officialData/officialDataSchema';
 import type { Clock } from './device/Clock';
 import type { Device } from './device/Device';
 import type { ReleaseInfo } from './device/ReleaseInfo';
@@ -17,6 +18,8 @@ export interface PlatformServices {
   clock: Clock;
   device: Device;
   releaseInfo: ReleaseInfo;
+  /** The official figures that apply until newer ones are cached. */
+  bundledOfficialData: OfficialData;
   keyValueStore: KeyValueStore;
   secretStore: SecretStore;
   cryptography: Cryptography;

@@ -1,3 +1,4 @@
+import { bundledOfficialData } from '../data/bundledOfficialData';
 import { phoneClock } from './device/phoneClock';
 import { phoneDevice } from './device/phoneDevice';
 import type { ReleaseInfo } from './device/ReleaseInfo';
@@ -22,6 +23,7 @@ export function createPhoneServices(configuration: {
     clock: phoneClock,
     device: phoneDevice,
     releaseInfo: configuration.releaseInfo,
+    bundledOfficialData,
     keyValueStore: phoneKeyValueStore,
     secretStore: phoneSecretStore,
     cryptography: phoneCryptography,

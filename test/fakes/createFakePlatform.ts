@@ -1,3 +1,4 @@
+import { officialDataFixture } from '../../dev/shared/officialDataFixture';
 import type { PhotoSource } from '../../src/services/photos/PhotoSource';
 import type { PlatformServices } from '../../src/services/PlatformServices';
 import { TEST_INSTANT } from '../fixtures/caseFixtures';
@@ -32,6 +33,7 @@ export function createFakePlatform() {
     clock,
     serverApi,
     fileStore,
+    bundledOfficialData: officialDataFixture,
     keyValueStore: new FakeKeyValueStore(),
     secretStore: new FakeSecretStore(),
     cryptography: nodeCryptography,

@@ -3,6 +3,7 @@ import { createServerApi } from '../../../src/services/server/createServerApi';
 import { phoneCryptography } from '../../../src/services/storage/phoneCryptography';
 import { phoneKeyValueStore } from '../../../src/services/storage/phoneKeyValueStore';
 import { createFakePushChannel } from '../../fakes/push/app/createFakePushChannel';
+import { officialDataFixture } from '../../shared/officialDataFixture';
 import { createRemoteClock } from '../../shared/remoteClock';
 import { sampleReleaseInfo } from '../../shared/sampleReleaseInfo';
 import { getFunctionsUrl, getServiceUrl } from '../../shared/stackAddresses';
@@ -30,6 +31,7 @@ export async function createBrowserServices() {
     pushChannel,
     device: createBrowserDevice(devServerUrl, pushChannel),
     releaseInfo: sampleReleaseInfo,
+    bundledOfficialData: officialDataFixture,
     keyValueStore: phoneKeyValueStore,
     secretStore: browserSecretStore,
     cryptography: phoneCryptography,

@@ -1,8 +1,7 @@
 import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 import express from 'express';
-import { bundledOfficialData } from '../../../src/data/bundledOfficialData';
-import type { OfficialData } from '../../../src/utils/officialData/officialDataSchema';
+import { officialDataFixture } from '../../shared/officialDataFixture';
 import { createFakeBfs } from './createFakeBfs';
 import { createFakeBwo } from './createFakeBwo';
 
@@ -11,7 +10,6 @@ interface FakeOfficialDataOptions {
   /** 0 selects a free port. */
   port: number;
   getNow: () => Date;
-  initialData?: OfficialData;
 }
 
 /** Serves BWO and BFS at one `url`, in their wire formats, for the production adapters. */
@@ -19,10 +17,9 @@ export async function startFakeOfficialDataServer({
   host = '127.0.0.1',
   port,
   getNow,
-  initialData = bundledOfficialData,
 }: FakeOfficialDataOptions) {
-  const bwo = createFakeBwo(initialData.rateHistory, getNow);
-  const bfs = createFakeBfs(initialData.cpiSeries, getNow);
+  const bwo = createFakeBwo(officialDataFixture.rateHistory, getNow);
+  const bfs = createFakeBfs(officialDataFixture.cpiSeries, getNow);
   const server = express().use(bwo.router, bfs.router).listen(port, host);
   await once(server, 'listening');
 

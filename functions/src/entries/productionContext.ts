@@ -1,5 +1,6 @@
 import { initializeApp } from 'firebase-admin/app';
 import { getFirestore } from 'firebase-admin/firestore';
+import { bundledOfficialData } from '../../../src/data/bundledOfficialData';
 import { cloudLogger } from '../providers/cloudLogger';
 import type { ServerContext } from '../ServerContext';
 
@@ -7,4 +8,5 @@ export const productionContext: ServerContext = {
   firestore: getFirestore(initializeApp()),
   clock: { getNow: () => new Date() },
   logger: cloudLogger,
+  bundledOfficialData,
 };

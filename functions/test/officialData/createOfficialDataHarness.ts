@@ -20,7 +20,6 @@ export async function createOfficialDataHarness(now: string, { timeoutMs = 60_00
   const fake = await startFakeOfficialDataServer({
     port: 0,
     getNow: context.clock.getNow,
-    initialData: officialDataFixture,
   });
   onTestFinished(fake.close);
   const source = createOfficialDataSource({

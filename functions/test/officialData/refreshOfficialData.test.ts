@@ -1,5 +1,4 @@
 import { describe, expect, test } from 'vitest';
-import { bundledOfficialData } from '../../../src/data/bundledOfficialData';
 import { officialDataFixture } from '../../../test/fixtures/officialDataFixture';
 import {
   isStoredRateStale,
@@ -15,8 +14,8 @@ describe('the callable functions', () => {
     const { context, fake, ...harness } = await createOfficialDataHarness(ORDINARY_DAY);
     await context.firestore.recursiveDelete(context.firestore.collection('officialData'));
 
-    expect((await harness.getCurrentRate()).history).toEqual(bundledOfficialData.rateHistory);
-    expect(await harness.getCpiSeries()).toEqual(bundledOfficialData.cpiSeries);
+    expect((await harness.getCurrentRate()).history).toEqual(officialDataFixture.rateHistory);
+    expect(await harness.getCpiSeries()).toEqual(officialDataFixture.cpiSeries);
     expect(fake.getState()).toMatchObject({ rateRequestCount: 0, cpiRequestCount: 0 });
   });
 

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { Firestore } from 'firebase-admin/firestore';
+import { officialDataFixture } from '../../../dev/shared/officialDataFixture';
 import { createRecordingLogger } from './createRecordingLogger';
 import { createTestClock } from './createTestClock';
 
@@ -12,5 +13,6 @@ export function createEmulatorContext(now?: string) {
     firestore: new Firestore({ projectId: `demo-${randomUUID().slice(0, 18)}` }),
     clock: createTestClock(now),
     logger: createRecordingLogger(),
+    bundledOfficialData: officialDataFixture,
   };
 }

@@ -1,6 +1,5 @@
 import { queryOptions, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useCallback } from 'react';
-import { bundledOfficialData } from '../../data/bundledOfficialData';
 import type { AppServices } from '../../services/createAppServices';
 import { fetchOfficialData, readOfficialData } from '../../services/officialData/officialDataCache';
 import type { OfficialData } from '../../utils/officialData/officialDataSchema';
@@ -10,7 +9,7 @@ function createQueryOptions(services: AppServices) {
   return queryOptions({
     queryKey: ['officialData'],
     queryFn: () => fetchOfficialData(services),
-    initialData: bundledOfficialData,
+    initialData: services.bundledOfficialData,
     gcTime: Infinity,
   });
 }

@@ -1,5 +1,4 @@
 import * as v from 'valibot';
-import { bundledOfficialData } from '../../data/bundledOfficialData';
 import { mergeOfficialData } from '../../utils/officialData/mergeOfficialData';
 import { officialDataSchema, type OfficialData } from '../../utils/officialData/officialDataSchema';
 import type { AppServices } from '../createAppServices';
@@ -8,7 +7,10 @@ const CACHE_KEY = 'officialData';
 const cacheRecordSchema = v.pipe(v.string(), v.parseJson(), officialDataSchema);
 
 /** Returns the newer of the bundled and the cached data. An unreadable cache counts as empty. */
-export async function readOfficialData({ keyValueStore }: AppServices): Promise<OfficialData> {
+export async function readOfficialData({
+  keyValueStore,
+  bundledOfficialData,
+}: AppServices): Promise<OfficialData> {
   try {
     const [record] = await keyValueStore.getValues([CACHE_KEY]);
     return mergeOfficialData(bundledOfficialData, v.parse(cacheRecordSchema, record));
@@ -28,7 +30,7 @@ export async function fetchOfficialData(services: AppServices): Promise<Official
     rateCheckedDate: rate.checkedDate,
     cpiSeries: cpi.series,
   };
-  const officialData = mergeOfficialData(bundledOfficialData, serverData);
+  const officialData = mergeOfficialData(services.bundledOfficialData, serverData);
   // On a full disk the fresh figures still apply until the app closes.
   await services.keyValueStore.setValue(CACHE_KEY, JSON.stringify(serverData)).catch(() => {});
   return officialData;

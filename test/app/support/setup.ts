@@ -21,11 +21,6 @@ jest.mock('react-native/Libraries/Modal/Modal', () => ({
   default: require('../../fakes/FakeModal').FakeModal,
 }));
 
-// Expected figures stay valid when a release updates the bundled data.
-jest.mock('../../../src/data/bundledOfficialData', () => ({
-  bundledOfficialData: require('../../fixtures/officialDataFixture').officialDataFixture,
-}));
-
 // Figures show their final value at once instead of counting up.
 jest.mock('react-native-reanimated', () => ({
   ...require('react-native-reanimated/mock'),

@@ -1,7 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { DocumentSnapshot } from 'firebase-admin/firestore';
 import * as v from 'valibot';
-import { bundledOfficialData } from '../../../../src/data/bundledOfficialData';
 import { isoDateSchema } from '../../../../src/utils/dates/isoDate';
 import { getZurichDate } from '../../../../src/utils/dates/zurichTime';
 import {
@@ -20,16 +19,15 @@ const CPI_PATH = 'officialData/cpiSeries';
 const storedRatesSchema = v.object({ history: rateHistorySchema, checkedDate: isoDateSchema });
 type StoredRates = v.InferOutput<typeof storedRatesSchema>;
 
-// Until the first refresh the documents do not exist, and the bundled data is the last good data.
-function parseRates(snapshot: DocumentSnapshot): StoredRates {
+function parseRates(context: ServerContext, snapshot: DocumentSnapshot): StoredRates {
   if (snapshot.exists) return v.parse(storedRatesSchema, snapshot.data());
-  const { rateHistory, rateCheckedDate } = bundledOfficialData;
+  const { rateHistory, rateCheckedDate } = context.bundledOfficialData;
   return { history: rateHistory, checkedDate: rateCheckedDate };
 }
 
-function parseCpiSeries(snapshot: DocumentSnapshot): CpiSeries {
+function parseCpiSeries(context: ServerContext, snapshot: DocumentSnapshot): CpiSeries {
   if (snapshot.exists) return v.parse(cpiSeriesSchema, snapshot.get('series'));
-  return bundledOfficialData.cpiSeries;
+  return context.bundledOfficialData.cpiSeries;
 }
 
 /** A table was verified against `known`, so it may only replace `known` or an identical table. */
@@ -39,12 +37,12 @@ function assertNoConcurrentUpdate<Table>(path: string, stored: Table, known: Tab
   }
 }
 
-export async function readRates({ firestore }: ServerContext): Promise<StoredRates> {
-  return parseRates(await firestore.doc(RATES_PATH).get());
+export async function readRates(context: ServerContext): Promise<StoredRates> {
+  return parseRates(context, await context.firestore.doc(RATES_PATH).get());
 }
 
-export async function readCpiSeries({ firestore }: ServerContext): Promise<CpiSeries> {
-  return parseCpiSeries(await firestore.doc(CPI_PATH).get());
+export async function readCpiSeries(context: ServerContext): Promise<CpiSeries> {
+  return parseCpiSeries(context, await context.firestore.doc(CPI_PATH).get());
 }
 
 /** While this is true, no request letter may be sold. */
@@ -55,14 +53,15 @@ export async function isStoredRateStale(context: ServerContext): Promise<boolean
 
 /** Stores a verified `history` and, in the same transaction, the rate drop that it brings. */
 export async function writeRateHistory(
-  { firestore, clock }: ServerContext,
+  context: ServerContext,
   knownHistory: RateRow[],
   history: RateRow[],
 ): Promise<void> {
+  const { firestore, clock } = context;
   const now = clock.getNow();
   const reference = firestore.doc(RATES_PATH);
   await firestore.runTransaction(async (transaction) => {
-    const stored = parseRates(await transaction.get(reference));
+    const stored = parseRates(context, await transaction.get(reference));
     assertNoConcurrentUpdate(RATES_PATH, stored.history, knownHistory, history);
 
     const rateDrop = findRateDrop(stored.history, history);
@@ -78,13 +77,14 @@ export async function writeRateHistory(
 }
 
 export async function writeCpiSeries(
-  { firestore }: ServerContext,
+  context: ServerContext,
   knownSeries: CpiSeries,
   series: CpiSeries,
 ): Promise<void> {
+  const { firestore } = context;
   const reference = firestore.doc(CPI_PATH);
   await firestore.runTransaction(async (transaction) => {
-    const storedSeries = parseCpiSeries(await transaction.get(reference));
+    const storedSeries = parseCpiSeries(context, await transaction.get(reference));
     assertNoConcurrentUpdate(CPI_PATH, storedSeries, knownSeries, series);
     transaction.set(reference, { series });
   });
