@@ -5,6 +5,7 @@ import { StyleSheet, View, type TextInput, type TextInputProps } from 'react-nat
 import { useIsTextLarge } from '../../theme/useIsTextLarge';
 import {
   changeAddressField,
+  findTownDoubt,
   type AddressField,
   type AddressFormValues,
   type AddressVariant,
@@ -56,9 +57,11 @@ export function AddressFields({
   const inputs = useRef<Partial<Record<AddressField, TextInput | null>>>({});
   const [isExpanded, setIsExpanded] = useState(false);
   if (!isExpanded && (values.careOf !== '' || values.poBox !== '')) setIsExpanded(true);
-  // A message does not fit below a narrow field. The rows stay stacked, so that typing moves nothing.
+  // These messages do not fit their column. The rows stay stacked, so that typing moves nothing.
+  const townDoubtError = errors?.city && findTownDoubt(values);
+  const narrowError = errors?.houseNo ?? errors?.postcode ?? townDoubtError;
   const [hadNarrowError, setHadNarrowError] = useState(false);
-  if (!hadNarrowError && (errors?.houseNo ?? errors?.postcode)) setHadNarrowError(true);
+  if (!hadNarrowError && narrowError) setHadNarrowError(true);
   const isTextLarge = useIsTextLarge();
   useImperativeHandle(ref, () => ({ focusField: (field) => inputs.current[field]?.focus() }), []);
 

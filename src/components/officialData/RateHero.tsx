@@ -44,7 +44,7 @@ export function RateHero({
   const card = (
     <HeroCard>
       <View style={styles.titleRow}>
-        <AppText variant="secondary" color="heroSecondary">
+        <AppText variant="secondary" color="heroSecondary" style={styles.title}>
           {title}
         </AppText>
         {onPress && <Icon icon={ChevronRight} color="heroSecondary" size={20} />}
@@ -76,5 +76,6 @@ export function RateHero({
 }
 
 const styles = StyleSheet.create({
-  titleRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: 8 },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  title: { flex: 1 },
 });

@@ -2,7 +2,7 @@ import type { Catalogue } from '../Catalogue';
 
 export const officialData: Catalogue['officialData'] = {
   hero: {
-    title: 'Referenzzinssatz',
+    title: 'Referenz\u00adzinssatz',
     caption: 'Publiziert {{date}} · seit {{month}}',
     staleCaption: 'Publiziert {{date}} · eventuell überholt',
   },

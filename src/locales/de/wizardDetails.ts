@@ -6,11 +6,11 @@ export const wizardDetails = {
       currentRate: 'Zinssatz seit {{date}}',
       steps_one: '{{count}} Stufe',
       steps_other: '{{count}} Stufen',
-      reduction: 'Senkung: {{sum}} ÷ {{total}}',
+      reduction: 'Senkung: {{sum}}\u00a0÷\u00a0{{total}}',
       source: 'Bundesamt für Wohnungswesen',
     },
     inflation: {
-      text: 'Die Vermieterschaft darf {{share}}\u00a0% der Teuerung seit der letzten Festsetzung verrechnen. Sinkende Preise erhöhen Ihren Anspruch. Beide Werte stammen unverändert vom Bundesamt für Statistik ({{indexBaseMonth}} = 100).',
+      text: 'Die Vermieterschaft darf {{share}}\u00a0% der Teuerung seit der letzten Festsetzung verrechnen. Sinkende Preise erhöhen Ihren Anspruch. Beide Werte stammen unverändert vom Bundesamt für Statistik ({{indexBaseMonth}}\u00a0=\u00a0100).',
       index: 'Index {{month}}',
       change: 'Preisänderung',
       share: 'Davon {{share}}\u00a0%',
@@ -26,7 +26,7 @@ export const wizardDetails = {
       lucerneSource: 'Praxis in Luzern',
       errors: {
         malformed: 'Geben Sie eine Zahl von 0 bis {{maxRate}} ein, etwa 0.25.',
-        tooManyDecimals: 'Verwenden Sie höchstens zwei Nachkommastellen.',
+        tooManyDecimals: 'Verwenden Sie höchstens zwei Nach\u00adkommastellen.',
         tooHigh: 'Die Pauschale beträgt höchstens {{maxRate}}\u00a0% pro Jahr.',
       },
     },
@@ -46,7 +46,7 @@ export const wizardDetails = {
       text: 'Der Vertrag oder die letzte Anzeige behält eine Erhöhung vor. Das zählt nur, wenn sie in Franken oder Prozent beziffert ist.',
     },
     improvements: {
-      title: 'Wertvermehrende Arbeiten',
+      title: 'Wert\u00advermehrende Arbeiten',
       text: 'Verbesserungen seit der letzten Festsetzung, etwa bessere Fenster. Reiner Unterhalt zählt nicht.',
     },
     yield: {
@@ -54,7 +54,7 @@ export const wizardDetails = {
       text: 'Schon der heutige Mietzins bringt nicht mehr als den zulässigen Ertrag.',
     },
     localRents: {
-      title: 'Orts- und Quartierüblichkeit',
+      title: 'Orts- und Quartier\u00adüblichkeit',
       text: 'Vergleichbare Wohnungen in der Nähe kosten ebenso viel wie Ihre.',
     },
   },
@@ -69,7 +69,7 @@ export const wizardDetails = {
     monthEnds: 'Ende {{months}}',
     certainMonths: 'Nur bestimmte Monate',
     months: 'Kündbar auf Ende',
-    monthsHint: 'Ein Termin wie «1. April» meint Ende März.',
+    monthsHint: 'Ein Termin wie «1.\u00a0April» meint Ende März.',
     effectiveDate: 'Tiefere Miete ab',
     receiptHint: 'Dafür muss Ihr Brief bis {{date}} eintreffen.',
     useEarliest: 'Nächsten Termin verwenden',

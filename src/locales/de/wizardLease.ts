@@ -19,7 +19,7 @@ export const wizardLease = {
     help: 'Wo finde ich das?',
     leaseType: 'Art des Mietvertrags',
     indexedRateHint:
-      'Nennen Ihre Indexerhöhungen keinen Referenzzinssatz, wählen Sie oben den aus dem Vertrag.',
+      'Nennen Ihre Index\u00aderhöhungen keinen Referenz\u00adzinssatz, wählen Sie oben den aus dem Vertrag.',
     termEnd: 'Erster möglicher Kündigungstermin',
     termEndHint:
       'Der letzte Tag der festen Dauer. Wurde sie erneuert, das Ende der laufenden Dauer.',
@@ -28,17 +28,17 @@ export const wizardLease = {
     removeNoticeDate: 'Datum entfernen',
     submit: 'Ergebnis anzeigen',
     errors: {
-      empty: 'Geben Sie Ihren Nettomietzins ein.',
+      empty: 'Geben Sie Ihren Netto\u00admietzins ein.',
       malformed: 'Geben Sie den Mietzins als einen Betrag ein, etwa 2150 oder 2150.50.',
       negative: 'Geben Sie den Mietzins ohne Minuszeichen ein.',
       foreignCurrency: 'Geben Sie den Mietzins in Franken ein.',
       ambiguousSeparator:
         'Der Punkt oder das Komma kann Tausender oder Rappen trennen. Geben Sie den Mietzins ohne ein, etwa 2150.',
-      tooManyDecimals: 'Der Mietzins hat höchstens zwei Nachkommastellen.',
+      tooManyDecimals: 'Der Mietzins hat höchstens zwei Nach\u00adkommastellen.',
       tooLong: 'Das ist zu lang für einen Mietzins. Geben Sie nur den Betrag ein.',
-      rentTooLow: 'Der Nettomietzins muss mindestens {{minRent}} pro Monat betragen.',
-      rentTooHigh: 'Der Nettomietzins darf höchstens {{maxRent}} pro Monat betragen.',
-      dateMissing: 'Wählen Sie das Datum der letzten Mietzinsänderung oder des Mietbeginns.',
+      rentTooLow: 'Der Netto\u00admietzins muss mindestens {{minRent}} pro Monat betragen.',
+      rentTooHigh: 'Der Netto\u00admietzins darf höchstens {{maxRent}} pro Monat betragen.',
+      dateMissing: 'Wählen Sie das Datum der letzten Mietzins\u00adänderung oder des Mietbeginns.',
       dateTooEarly: 'Das Datum darf nicht vor dem {{minDate}} liegen. Prüfen Sie das Jahr.',
       dateTooLate: 'Das Datum darf nicht nach dem {{maxDate}} liegen. Prüfen Sie das Jahr.',
       noticeDateTooLate:
@@ -46,13 +46,14 @@ export const wizardLease = {
       rateMissing: 'Wählen Sie den Zinssatz aus Ihrer Anzeige oder Ihrem Vertrag.',
       cpiMonthUnpublished:
         'Der Index dieses Monats ist noch nicht veröffentlicht. Der neueste ist {{newestMonth}}.',
-      termEndMissing: 'Wählen Sie den ersten möglichen Kündigungstermin.',
+      termEndMissing: 'Wählen Sie den ersten möglichen Kündigungs\u00adtermin.',
     },
   },
   leaseTypes: {
     ordinary: {
       name: 'Gewöhnlich, unbefristet',
-      description: 'Die meisten Verträge, auch in Genossenschaften oder mit Mindestmietzins.',
+      description:
+        'Die meisten Verträge, auch in Genossen\u00adschaften oder mit Mindest\u00admietzins.',
     },
     minimumTerm: {
       name: 'Mit Mindestdauer',
@@ -73,15 +74,15 @@ export const wizardLease = {
       description: 'Endet ohne Kündigung.',
     },
     subsidised: {
-      name: 'Subventioniert und kontrolliert',
+      name: 'Subven\u00adtioniert und kontrolliert',
       description: 'Öffentlich gefördert, und eine Behörde kontrolliert den Mietzins.',
     },
     luxury: {
-      name: 'Luxuswohnung',
+      name: 'Luxus\u00adwohnung',
       description: 'Luxuriös und mit sechs oder mehr Wohnräumen ohne Küche.',
     },
     holiday: {
-      name: 'Ferienwohnung',
+      name: 'Ferien\u00adwohnung',
       description: 'Für höchstens drei Monate gemietet.',
     },
   },
@@ -120,7 +121,7 @@ export const wizardLease = {
       },
       rate: {
         title: 'Referenzzinssatz',
-        text: 'Oft auch «Hypothekarzins». Es zählt der Satz, der dort steht, auch wenn der amtliche ein anderer war.',
+        text: 'Oft auch «Hypothekar\u00adzins». Es zählt der Satz, der dort steht, auch wenn der amtliche ein anderer war.',
       },
       cpi: {
         title: 'Monat des Landesindex',

@@ -14,18 +14,18 @@ export const wizardParties = {
     },
     rentalAddress: 'Mietobjekt',
     hasReturnAddress: 'Ich erhalte Post an einer anderen Adresse',
-    returnAddress: 'Absenderadresse',
+    returnAddress: 'Absender\u00adadresse',
     recipient: 'Wen nennt Ihr Vertrag?',
     recipientKinds: {
-      landlord: 'Eine Vermieterschaft',
+      landlord: 'Eine Vermieter\u00adschaft',
       propertyManager: 'Eine Verwaltung',
       both: 'Beide',
     },
-    landlord: 'Vermieterschaft',
+    landlord: 'Vermieter\u00adschaft',
     propertyManager: 'Verwaltung',
     receivesLetter: 'Erhält Ihren Brief.',
     addressRejected:
-      'Unser Versandpartner konnte diese Adresse nicht verwenden. Vergleichen Sie sie mit Ihrem Vertrag und korrigieren Sie sie.',
+      'Unser Versand\u00adpartner konnte diese Adresse nicht verwenden. Vergleichen Sie sie mit Ihrem Vertrag und korrigieren Sie sie.',
     namedOnly:
       'Wird im Brief genannt. Fehlt die Adresse im Vertrag, wählen Sie nur die Verwaltung.',
     letterLanguage: 'Sprache des Briefs',
@@ -69,7 +69,7 @@ export const wizardParties = {
     leaseDates: 'Andere Termine oder längere Frist',
     costsTitle: 'Welche Kostenpauschale soll gelten?',
     costsHint:
-      'Die Luzerner Schlichtungsbehörde lässt innert drei Jahren seit der letzten Festsetzung keine Pauschale zu, danach meist {{rate}}\u00a0% pro Jahr.',
+      'Die Luzerner Schlichtungs\u00adbehörde lässt innert drei Jahren seit der letzten Festsetzung keine Pauschale zu, danach meist {{rate}}\u00a0% pro Jahr.',
     costChoices: {
       lucerne: 'Luzerner Praxis: {{rate}}\u00a0% pro Jahr',
       default: 'Bei {{rate}}\u00a0% pro Jahr bleiben',
@@ -77,8 +77,8 @@ export const wizardParties = {
     saving: 'Sie sparen {{amount}} pro Monat',
     errors: {
       datesAnswerMissing: 'Wählen Sie, auf wann Ihr Vertrag kündbar ist.',
-      monthsMissing: 'Wählen Sie mindestens einen Kündigungsmonat.',
-      costsAnswerMissing: 'Wählen Sie, welche Kostenpauschale gelten soll.',
+      monthsMissing: 'Wählen Sie mindestens einen Kündigungs\u00admonat.',
+      costsAnswerMissing: 'Wählen Sie, welche Kosten\u00adpauschale gelten soll.',
     },
     changed: {
       title: 'Ihr Ergebnis hat sich geändert',

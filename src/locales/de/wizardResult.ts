@@ -23,7 +23,7 @@ export const wizardResult = {
     chosenDate: 'Für das gewählte Datum',
     termEnd: 'Auf das Ende der festen Dauer',
     noticeTerms: '{{count}} Monate Frist · {{dates}}',
-    withoutCosts: 'Ohne Kostenpauschale wären es {{amount}}.',
+    withoutCosts: 'Ersparnis ohne Kostenpauschale: {{amount}}.',
     defencesLink: 'Was kann die Vermieterschaft einwenden?',
     price: 'Brief mit A-Post: {{price}}',
     payback_one: 'Schon im ersten Monat wieder eingespart',
@@ -78,7 +78,7 @@ export const wizardResult = {
       title: 'Kein Anspruch bei befristetem Vertrag',
       text: 'Eine Senkung gilt ab dem nächsten Kündigungstermin. Ihr Vertrag hat bis zu seinem Ende keinen.',
       advice:
-        'Sprechen Sie den tieferen Zinssatz bei einer Verlängerung an. Verlängert sich Ihr Vertrag von selbst, wählen Sie «Mit Mindestdauer».',
+        'Sprechen Sie den tieferen Zinssatz bei einer Verlängerung an. Verlängert sich Ihr Vertrag von selbst, wählen Sie «Mit Mindest\u00addauer».',
     },
     subsidised: {
       title: 'Eine Behörde bestimmt Ihren Mietzins',
@@ -87,16 +87,16 @@ export const wizardResult = {
         'Bitten Sie die Stelle, die Ihren Mietzins kontrolliert, um eine Überprüfung. Ihr Vertrag oder Ihre Gemeinde nennt sie.',
     },
     luxury: {
-      title: 'Kein Anspruch bei Luxuswohnungen',
-      text: 'Der Schutz vor missbräuchlichen Mietzinsen gilt nicht für luxuriöse Wohnungen und Häuser ab sechs Wohnräumen.',
+      title: 'Kein Anspruch bei Luxus\u00adwohnungen',
+      text: 'Der Schutz vor miss\u00adbräuchlichen Mietzinsen gilt nicht für luxuriöse Wohnungen und Häuser ab sechs Wohnräumen.',
       advice:
-        'Grösse allein ist kein Luxus. Ist Ihre Wohnung nur gross, prüfen Sie sie als gewöhnlichen Vertrag. Sonst bleibt das Gespräch mit der Vermieterschaft.',
+        'Grösse allein ist kein Luxus. Ist Ihre Wohnung nur gross, prüfen Sie sie als gewöhnlichen Vertrag. Sonst bleibt das Gespräch mit der Vermieter\u00adschaft.',
     },
     holiday: {
-      title: 'Kein Anspruch bei Ferienwohnungen',
-      text: 'Die Regeln für Wohnräume gelten nicht für Ferienwohnungen, die für höchstens drei Monate gemietet werden.',
+      title: 'Kein Anspruch bei Ferien\u00adwohnungen',
+      text: 'Die Regeln für Wohnräume gelten nicht für Ferien\u00adwohnungen, die für höchstens drei Monate gemietet werden.',
       advice:
-        'Mieten Sie länger, prüfen Sie als gewöhnlichen Vertrag. Sonst kann nur die Vermieterschaft einem tieferen Preis zustimmen.',
+        'Mieten Sie länger, prüfen Sie als gewöhnlichen Vertrag. Sonst kann nur die Vermieter\u00adschaft einem tieferen Preis zustimmen.',
     },
   },
 };

@@ -23,7 +23,7 @@ export const wizardResult = {
     chosenDate: 'Pour la date que vous avez choisie',
     termEnd: 'Pour la fin de la durée convenue',
     noticeTerms: 'Délai de {{count}} mois · {{dates}}',
-    withoutCosts: 'Sans forfait de coûts, ce serait {{amount}}.',
+    withoutCosts: 'Économie sans forfait de coûts\u00a0: {{amount}}.',
     defencesLink: 'Que peut objecter le bailleur\u00a0?',
     price: 'Lettre en courrier A\u00a0: {{price}}',
     payback_one: 'Amortie dès le premier mois',

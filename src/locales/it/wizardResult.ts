@@ -23,7 +23,7 @@ export const wizardResult = {
     chosenDate: 'Per la data che ha scelto',
     termEnd: 'Per la fine della durata pattuita',
     noticeTerms: 'Preavviso di {{count}} mesi · {{dates}}',
-    withoutCosts: 'Senza forfait per i costi sarebbero {{amount}}.',
+    withoutCosts: 'Risparmio senza forfait per i costi: {{amount}}.',
     defencesLink: 'Cosa può obiettare il locatore?',
     price: 'Lettera per posta A: {{price}}',
     payback_one: 'Ripagata già il primo mese',
