@@ -15,7 +15,8 @@ export async function pressButton(name: string | RegExp) {
 }
 
 export async function chooseRegisteredMail() {
-  fireEvent(screen.getByRole('switch', { name: 'Registered mail' }), 'valueChange', true);
+  // The testing library does not recognise the role of Android's native switch.
+  fireEvent(screen.getByLabelText('Registered mail'), 'valueChange', true);
   await flushEffects();
 }
 
