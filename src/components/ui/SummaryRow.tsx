@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useIsTextLarge } from '../../theme/useIsTextLarge';
 import { AppText } from './AppText';
 import { LinkButton } from './LinkButton';
 
@@ -13,9 +14,10 @@ interface SummaryRowProps {
 /** A row for a `RowCard`: a small label above its value. */
 export function SummaryRow({ label, value, onChange }: SummaryRowProps) {
   const { t } = useTranslation();
+  const isTextLarge = useIsTextLarge();
   return (
     <View style={styles.row}>
-      <View accessible style={styles.texts}>
+      <View accessible style={[styles.texts, isTextLarge && styles.fullWidth]}>
         <AppText variant="caption" color="textSecondary">
           {label}
         </AppText>
@@ -42,4 +44,5 @@ const styles = StyleSheet.create({
     columnGap: 12,
   },
   texts: { flexGrow: 1, flexBasis: 150, paddingVertical: 4 },
+  fullWidth: { flexBasis: '100%' },
 });
