@@ -50,7 +50,7 @@ export const wizardLease = {
   },
   leaseTypes: {
     ordinary: {
-      name: 'Ordinaire, de durée indéterminée',
+      name: 'Ordinaire, de durée indé\u00adterminée',
       description: 'La plupart des baux, aussi en coopérative ou avec un loyer minimum.',
     },
     minimumTerm: {

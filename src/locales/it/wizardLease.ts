@@ -51,7 +51,7 @@ export const wizardLease = {
   },
   leaseTypes: {
     ordinary: {
-      name: 'Ordinario, a tempo indeterminato',
+      name: 'Ordinario, a tempo inde\u00adterminato',
       description: 'La maggior parte dei contratti, anche in cooperativa o con pigione minima.',
     },
     minimumTerm: {
