@@ -10,6 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../../locales/useFormat';
 import type { Tone } from '../../theme/colors';
+import { useIsTextLarge } from '../../theme/useIsTextLarge';
 import type { IsoDate } from '../../utils/dates/isoDate';
 import { formatChf } from '../../utils/format/formatNumbers';
 import type { OrderedLetter } from '../../utils/orders/letterVersions';
@@ -45,13 +46,14 @@ interface LetterStatusCardProps {
 export function LetterStatusCard({ letter, today, actions }: LetterStatusCardProps) {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
+  const isTextLarge = useIsTextLarge();
   const state = getLetterState(letter);
   const date = formatDate(calculateExpectedHandoverDate(letter, today), 'dayMonth');
   const amount = formatChf(letter.order.amountCents);
   return (
     <Card style={styles.card}>
       <View accessible style={styles.heading}>
-        <IconTile {...appearances[state]} />
+        {!isTextLarge && <IconTile {...appearances[state]} />}
         <View style={styles.texts}>
           <AppText weight="semibold">{t(`send.states.${state}.title`)}</AppText>
           <AppText variant="secondary" color="textSecondary">

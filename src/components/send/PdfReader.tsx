@@ -115,6 +115,7 @@ const useStyles = createStylesHook((colors) => ({
     flexDirection: 'row',
     gap: 8,
     paddingHorizontal: spacing.screenMargin,
+    paddingTop: 4,
     paddingBottom: 12,
   },
   tab: { flex: 1, paddingHorizontal: 8 },

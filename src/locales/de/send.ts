@@ -40,8 +40,8 @@ export const send: Catalogue['send'] = {
     recipient: 'An',
     signers: 'Unterschrieben von',
     rentFrom: '{{rent}} ab {{date}}',
-    registered: 'Einschreiben',
-    registeredBenefit: '+\u00a0{{amount}} · Mit Verfolgung und Zustellnachweis',
+    registered: 'Ein\u00adschreiben',
+    registeredBenefit: '+\u00a0{{amount}} · Mit Zustell\u00adnachweis',
     alwaysRegistered: 'Immer, damit Sie den Tag der Aufgabe belegen können',
     letterPrice: 'Brief, Druck und A-Post',
     total: 'Total',
@@ -108,7 +108,7 @@ export const send: Catalogue['send'] = {
     },
     addressRejected: {
       title: 'Die Adresse wurde nicht akzeptiert',
-      text: 'Der Versandpartner kann nicht an diese Empfängeradresse zustellen. Bitte prüfen Sie Strasse, Postleitzahl und Ort.',
+      text: 'Der Versandpartner kann nicht an diese Adresse zustellen. Bitte prüfen Sie Strasse, Postleitzahl und Ort.',
     },
     documentRejected: {
       title: 'Der Brief wurde nicht akzeptiert',

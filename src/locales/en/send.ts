@@ -39,7 +39,7 @@ export const send = {
     rentFrom: '{{rent}} from {{date}}',
     registered: 'Registered mail',
     registeredBenefit: '+\u00a0{{amount}} · Tracking and proof of delivery',
-    alwaysRegistered: 'Always, so that you can prove the day of posting',
+    alwaysRegistered: 'Always, as proof of the day of posting',
     letterPrice: 'Letter, printing and A-Post',
     total: 'Total',
     pay: 'Pay & Send · {{amount}}',

@@ -127,7 +127,7 @@ export const conciliation: Catalogue['conciliation'] = {
     required: '1 à {{maxCount}} pages',
     optional: 'S’il y a lieu. Jusqu’à {{maxCount}} pages',
     count: '{{pageCount}} sur un maximum de {{maxCount}} pages',
-    camera: 'Appareil',
+    camera: 'Appareil photo',
     library: 'Galerie',
     cameraDenied:
       'Senkli n’a pas accès à l’appareil photo. Choisissez des photos dans votre galerie ou autorisez-le dans les réglages.',
@@ -140,8 +140,8 @@ export const conciliation: Catalogue['conciliation'] = {
     page: '{{group}}, page {{number}}',
     unreadable: 'Cette photo est illisible. Retirez-la et reprenez-la.',
     rotate: 'Pivoter',
-    moveEarlier: 'Avancer',
-    moveLater: 'Reculer',
+    moveEarlier: 'Avant',
+    moveLater: 'Après',
     remove: 'Retirer',
     privacy: 'Les données de localisation sont retirées de chaque photo.',
   },
@@ -193,7 +193,7 @@ export const conciliation: Catalogue['conciliation'] = {
     title: 'Quel est le résultat\u00a0?',
     kinds: {
       agreement: 'Un loyer plus bas',
-      noAgreement: 'Pas d’accord',
+      noAgreement: 'Aucun accord',
       withdrawn: 'J’ai retiré la requête',
     },
     date: 'Date du résultat',

@@ -84,7 +84,7 @@ export const send: Catalogue['send'] = {
     payment: 'Paiement',
     letter: 'Lettre',
     unpaid: { payment: 'Aucun débit', letter: 'Non envoyée' },
-    unconfirmed: { payment: 'Pas encore confirmé', letter: 'Part une fois payée' },
+    unconfirmed: { payment: 'Non confirmé', letter: 'Part une fois payée' },
   },
   problems: {
     offline: {

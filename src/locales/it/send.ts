@@ -40,7 +40,7 @@ export const send: Catalogue['send'] = {
     signers: 'Firmata da',
     rentFrom: '{{rent}} dal {{date}}',
     registered: 'Raccomandata',
-    registeredBenefit: '+\u00a0{{amount}} · Tracciamento e prova di recapito',
+    registeredBenefit: '+\u00a0{{amount}} · Con prova di recapito',
     alwaysRegistered: 'Sempre, per provare il giorno dell’invio',
     letterPrice: 'Lettera, stampa e posta A',
     total: 'Totale',

@@ -11,6 +11,7 @@ import { useDownloadWord } from '../../hooks/conciliation/useDownloadWord';
 import { useFormat } from '../../locales/useFormat';
 import {
   findMailingRestriction,
+  isFilingMailed,
   listMissingDetails,
   listMissingItems,
   type MissingItem,
@@ -51,7 +52,7 @@ export function PrintRouteCard({
   return (
     <RouteCard
       icon={Printer}
-      badge={t('conciliation.routes.recommended')}
+      badge={isFilingMailed(rentCase) ? undefined : t('conciliation.routes.recommended')}
       title={t('conciliation.routes.printTitle')}
       price={t('conciliation.routes.free')}
       text={t('conciliation.routes.printText')}

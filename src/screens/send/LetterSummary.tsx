@@ -46,7 +46,7 @@ export function LetterSummary({ rentCase, content, mailClass }: LetterSummaryPro
           label={`${t('send.preview.signers')} ${signerNames}`}
           value={t('send.preview.rentFrom', {
             rent: formatChf(claim.newRentCents),
-            date: formatDate(claim.effectiveDate),
+            date: formatDate(claim.effectiveDate, 'medium'),
           })}
           onChange={() => navigation.popTo('Result', params)}
         />
