@@ -42,7 +42,7 @@ export const send: Catalogue['send'] = {
     rentFrom: '{{rent}} ab {{date}}',
     registered: 'Ein\u00adschreiben',
     registeredBenefit: '+\u00a0{{amount}} · Mit Zustell\u00adnachweis',
-    alwaysRegistered: 'Immer, damit Sie den Tag der Aufgabe belegen können',
+    alwaysRegistered: 'Immer, als Beleg der Postaufgabe',
     letterPrice: 'Brief, Druck und A-Post',
     total: 'Total',
     pay: 'Zahlen & senden · {{amount}}',
