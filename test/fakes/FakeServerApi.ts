@@ -13,7 +13,7 @@ import { getZurichDate } from '../../src/utils/dates/zurichTime';
 import { getLatestRate } from '../../src/utils/officialData/rateHistory';
 import { calculateOrderPrice } from '../../src/utils/prices';
 import { createOrder } from '../fixtures/caseFixtures';
-import { officialDataFixture } from '../fixtures/officialDataFixture';
+import { officialDataFixture } from '../../dev/shared/officialDataFixture';
 
 type Handlers = {
   [Name in EndpointName]: (request: EndpointRequest<Name>) => EndpointResponse<Name>;

@@ -2,7 +2,7 @@ import { mkdtemp, readdir, readFile, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { describe, expect, onTestFinished, test } from 'vitest';
-import { officialDataFixture } from '../../../test/fixtures/officialDataFixture';
+import { officialDataFixture } from '../../../dev/shared/officialDataFixture';
 import { runOperatorCommand } from '../../scripts/officialData/runOperatorCommand';
 import { writeBundledData } from '../../scripts/officialData/writeBundledData';
 import { isStoredRateStale } from '../../src/services/officialData/officialDataStore';

@@ -1,4 +1,4 @@
-import { officialDataFixture } from '../../../test/fixtures/officialDataFixture';
+import { officialDataFixture } from '../../../dev/shared/officialDataFixture';
 import type { OfficialDataSource } from '../../src/services/officialData/OfficialDataSource';
 
 /** An in-memory source. A row without an average rate gets one that rounds to its rate. */

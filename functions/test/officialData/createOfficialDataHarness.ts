@@ -1,7 +1,7 @@
 import type { ScheduledEvent } from 'firebase-functions/scheduler';
 import { onTestFinished } from 'vitest';
 import { startFakeOfficialDataServer } from '../../../dev/fakes/officialData/startFakeOfficialDataServer';
-import { officialDataFixture } from '../../../test/fixtures/officialDataFixture';
+import { officialDataFixture } from '../../../dev/shared/officialDataFixture';
 import { createOfficialDataFunctions } from '../../src/handlers/officialData/createOfficialDataFunctions';
 import { createOfficialDataSource } from '../../src/providers/officialData/createOfficialDataSource';
 import { callFunction } from '../support/callFunction';

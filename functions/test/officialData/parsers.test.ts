@@ -9,7 +9,7 @@ import {
   renderCurrentRatePage,
   renderTablePage,
 } from '../../../dev/fakes/officialData/renderBwoPages';
-import { officialDataFixture } from '../../../test/fixtures/officialDataFixture';
+import { officialDataFixture } from '../../../dev/shared/officialDataFixture';
 import { findCpiWorkbookUrl } from '../../src/providers/officialData/findCpiWorkbookUrl';
 import { parseCpiWorkbook } from '../../src/providers/officialData/parseCpiWorkbook';
 import { parseCurrentRatePage } from '../../src/providers/officialData/parseCurrentRatePage';

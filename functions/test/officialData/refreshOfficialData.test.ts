@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { officialDataFixture } from '../../../test/fixtures/officialDataFixture';
+import { officialDataFixture } from '../../../dev/shared/officialDataFixture';
 import {
   isStoredRateStale,
   writeRateHistory,

@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { bundledOfficialData } from '../../../src/data/bundledOfficialData';
-import { officialDataFixture } from '../../../test/fixtures/officialDataFixture';
+import { officialDataFixture } from '../../../dev/shared/officialDataFixture';
 import { findCpiDefects } from '../../src/services/officialData/cpiChecks';
 import {
   fetchVerifiedCpiSeries,

@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { officialDataFixture } from '../../../test/fixtures/officialDataFixture';
+import { officialDataFixture } from '../../../dev/shared/officialDataFixture';
 import { createOfficialDataHarness } from './createOfficialDataHarness';
 
 const NOW = '2027-01-11T09:05:00+01:00';

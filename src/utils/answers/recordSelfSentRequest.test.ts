@@ -1,5 +1,5 @@
 import { createSignature, createSignedCase } from '../../../test/fixtures/caseFixtures';
-import { officialDataFixture } from '../../../test/fixtures/officialDataFixture';
+import { officialDataFixture } from '../../../dev/shared/officialDataFixture';
 import { statusCases } from '../../../test/fixtures/statusCases';
 import { getCurrentTerms } from '../signature/signedTerms';
 import { recordSelfSentRequest } from './recordSelfSentRequest';

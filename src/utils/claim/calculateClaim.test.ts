@@ -1,5 +1,5 @@
 import { createDraftCase, createLease, TEST_DATE } from '../../../test/fixtures/caseFixtures';
-import { officialDataFixture } from '../../../test/fixtures/officialDataFixture';
+import { officialDataFixture } from '../../../dev/shared/officialDataFixture';
 import { calculateCaseClaim } from './calculateCaseClaim';
 import { calculateClaim } from './calculateClaim';
 

@@ -3,7 +3,7 @@ import {
   createDraftCase,
   createLease,
 } from '../../../test/fixtures/caseFixtures';
-import { officialDataFixture } from '../../../test/fixtures/officialDataFixture';
+import { officialDataFixture } from '../../../dev/shared/officialDataFixture';
 import { getNextLease } from './getNextLease';
 
 const receivedDate = '2027-01-20';

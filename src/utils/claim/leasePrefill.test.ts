@@ -1,4 +1,4 @@
-import { officialDataFixture } from '../../../test/fixtures/officialDataFixture';
+import { officialDataFixture } from '../../../dev/shared/officialDataFixture';
 import {
   findAlternativeRates,
   listBaseCpiMonths,

@@ -4,7 +4,7 @@ import {
   createLease,
   TEST_DATE,
 } from '../../../test/fixtures/caseFixtures';
-import { officialDataFixture } from '../../../test/fixtures/officialDataFixture';
+import { officialDataFixture } from '../../../dev/shared/officialDataFixture';
 import { createSelfSentCase, statusCases } from '../../../test/fixtures/statusCases';
 import { summarizeCases } from './caseSummary';
 import { compareUrgency } from './urgency';

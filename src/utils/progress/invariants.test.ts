@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { datedCaseArbitrary } from '../../../test/fixtures/caseArbitrary';
-import { officialDataFixture } from '../../../test/fixtures/officialDataFixture';
+import { officialDataFixture } from '../../../dev/shared/officialDataFixture';
 import { getCalendarEntries } from '../calendar/getCalendarEntries';
 import { getCaseDeadlines, getOpenFilingDeadline } from '../case/caseDeadlines';
 import { findPendingLetter } from '../case/caseLetters';

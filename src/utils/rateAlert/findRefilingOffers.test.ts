@@ -4,7 +4,7 @@ import {
   createLease,
   createPaidCase,
 } from '../../../test/fixtures/caseFixtures';
-import { officialDataFixture } from '../../../test/fixtures/officialDataFixture';
+import { officialDataFixture } from '../../../dev/shared/officialDataFixture';
 import { createFiledCase } from '../../../test/fixtures/statusCases';
 import { getNewestCpiMonth } from '../officialData/cpiSeries';
 import { findRefilingOffers, hasRateDroppedAfter } from './findRefilingOffers';

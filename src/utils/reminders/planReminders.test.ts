@@ -5,7 +5,7 @@ import {
   createPaidCase,
   TEST_INSTANT,
 } from '../../../test/fixtures/caseFixtures';
-import { officialDataFixture } from '../../../test/fixtures/officialDataFixture';
+import { officialDataFixture } from '../../../dev/shared/officialDataFixture';
 import { planReminders } from './planReminders';
 
 function planAt(now, cases) {

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { createLease, TEST_DATE } from '../../../test/fixtures/caseFixtures';
-import { officialDataFixture } from '../../../test/fixtures/officialDataFixture';
+import { officialDataFixture } from '../../../dev/shared/officialDataFixture';
 import { getClaimBasis } from '../claim/calculateCaseClaim';
 import { defaultLeaseTerms } from '../claim/leasePrefill';
 import { createLeaseFormSchema, createLeaseValues } from './leaseForm';

@@ -7,7 +7,7 @@ import {
   createSignedTerms,
   TEST_DATE,
 } from '../../../test/fixtures/caseFixtures';
-import { officialDataFixture } from '../../../test/fixtures/officialDataFixture';
+import { officialDataFixture } from '../../../dev/shared/officialDataFixture';
 import { findFirstIncompleteStep } from './wizardProgress';
 
 const partlySignedTerms = createSignedTerms({ signatures: [createSignature(), null] });

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createDeliveredCase, createDraftCase, createLease } from '../../fixtures/caseFixtures';
-import { officialDataFixture } from '../../fixtures/officialDataFixture';
+import { officialDataFixture } from '../../../dev/shared/officialDataFixture';
 import {
   flushEffects,
   getCurrentRouteName,

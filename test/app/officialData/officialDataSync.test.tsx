@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createFakePlatform } from '../../fakes/createFakePlatform';
-import { officialDataFixture } from '../../fixtures/officialDataFixture';
+import { officialDataFixture } from '../../../dev/shared/officialDataFixture';
 import { flushEffects, openScreen, renderApp, restartApp, setAppState } from '../support/renderApp';
 
 const STALE_TITLE = 'The rate may have changed';

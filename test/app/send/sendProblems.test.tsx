@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { officialDataFixture } from '../../fixtures/officialDataFixture';
+import { officialDataFixture } from '../../../dev/shared/officialDataFixture';
 import { getCurrentRouteName, restartApp } from '../support/renderApp';
 import { getCalls, openPaymentPage, openPreview, pressButton, waitForRoute } from './sendSteps';
 

@@ -7,7 +7,7 @@ import {
   createSignedTerms,
   TEST_DATE,
 } from '../../fixtures/caseFixtures';
-import { officialDataFixture } from '../../fixtures/officialDataFixture';
+import { officialDataFixture } from '../../../dev/shared/officialDataFixture';
 import {
   getCurrentRouteName,
   openScreen,

@@ -4,7 +4,7 @@ import {
   createLease,
   createSignedCase,
 } from '../../fixtures/caseFixtures';
-import { officialDataFixture } from '../../fixtures/officialDataFixture';
+import { officialDataFixture } from '../../../dev/shared/officialDataFixture';
 import { defineScenes } from '../support/defineScenes';
 
 const history = [

@@ -1,5 +1,5 @@
 import { createDraftCase } from '../../fixtures/caseFixtures';
-import { officialDataFixture } from '../../fixtures/officialDataFixture';
+import { officialDataFixture } from '../../../dev/shared/officialDataFixture';
 import { defineScenes } from '../support/defineScenes';
 
 const loweredData = {

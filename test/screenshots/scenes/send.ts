@@ -11,7 +11,7 @@ import {
   pendingOrderState,
   TEST_DATE,
 } from '../../fixtures/caseFixtures';
-import { officialDataFixture } from '../../fixtures/officialDataFixture';
+import { officialDataFixture } from '../../../dev/shared/officialDataFixture';
 
 const caseId = 'case-1';
 const paymentId = 'payment-7f3a91c4';
