@@ -9,11 +9,11 @@ import type { PlatformServices } from './PlatformServices';
 import { createExpoPushChannel } from './push/createExpoPushChannel';
 import { createServerApi } from './server/createServerApi';
 import { phonePaymentPage } from './server/phonePaymentPage';
-import { consumeCacheFile } from './storage/consumeCacheFile';
-import { phoneCryptography } from './storage/phoneCryptography';
-import { phoneFileStore } from './storage/phoneFileStore';
-import { phoneKeyValueStore } from './storage/phoneKeyValueStore';
-import { phoneSecretStore } from './storage/phoneSecretStore';
+import { consumeCacheFile } from './storage/phone/consumeCacheFile';
+import { phoneCryptography } from './storage/phone/phoneCryptography';
+import { phoneFileStore } from './storage/phone/phoneFileStore';
+import { phoneKeyValueStore } from './storage/phone/phoneKeyValueStore';
+import { phoneSecretStore } from './storage/phone/phoneSecretStore';
 
 export function createPhoneServices(configuration: {
   functionsUrl: string;

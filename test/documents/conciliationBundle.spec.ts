@@ -5,7 +5,7 @@ import { MAX_PDF_BYTE_COUNT, maxPageCounts } from '../../src/utils/api/endpoints
 import type { RentCase } from '../../src/utils/case/caseSchema';
 import type { PhotoGroup } from '../../src/utils/case/conciliationSchema';
 import { MAX_PHOTO_BYTE_COUNT, maxPhotoCounts } from '../../src/utils/conciliation/photos';
-import { renderLetterHtml } from '../../src/utils/letters/renderLetterHtml';
+import { renderLetterHtml } from '../../src/utils/letters/rendering/renderLetterHtml';
 import { createParties } from '../fixtures/caseFixtures';
 import {
   createFilingCase,

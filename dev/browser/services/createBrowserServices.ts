@@ -1,7 +1,7 @@
 import type { PlatformServices } from '../../../src/services/PlatformServices';
 import { createServerApi } from '../../../src/services/server/createServerApi';
-import { phoneCryptography } from '../../../src/services/storage/phoneCryptography';
-import { phoneKeyValueStore } from '../../../src/services/storage/phoneKeyValueStore';
+import { phoneCryptography } from '../../../src/services/storage/phone/phoneCryptography';
+import { phoneKeyValueStore } from '../../../src/services/storage/phone/phoneKeyValueStore';
 import { createFakePushChannel } from '../../fakes/push/app/createFakePushChannel';
 import { officialDataFixture } from '../../shared/officialDataFixture';
 import { createRemoteClock } from '../../shared/remoteClock';

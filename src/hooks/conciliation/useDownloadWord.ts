@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useShowToast } from '../../components/layout/Toast';
 import type { RentCase } from '../../utils/case/caseSchema';
 import { buildPrintedFiling } from '../../utils/conciliation/buildPrintedFiling';
-import { renderLetterDocx } from '../../utils/letters/renderLetterDocx';
+import { renderLetterDocx } from '../../utils/letters/rendering/renderLetterDocx';
 import { useToday } from '../app/useToday';
 import { useShareFile } from '../send/useShareFile';
 

@@ -1,5 +1,5 @@
 import { printToFileAsync } from 'expo-print';
-import { consumeCacheFile } from '../storage/consumeCacheFile';
+import { consumeCacheFile } from '../storage/phone/consumeCacheFile';
 import type { PdfRenderer } from './PdfRenderer';
 
 /** In points. The default is US Letter, and Android accepts only integers. */

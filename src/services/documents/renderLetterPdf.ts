@@ -1,6 +1,9 @@
-import { assembleBundle } from '../../utils/letters/assembleBundle';
+import { assembleBundle } from '../../utils/letters/rendering/assembleBundle';
 import type { LetterContent } from '../../utils/letters/LetterContent';
-import { renderCaptionsHtml, renderLetterHtml } from '../../utils/letters/renderLetterHtml';
+import {
+  renderCaptionsHtml,
+  renderLetterHtml,
+} from '../../utils/letters/rendering/renderLetterHtml';
 import type { CaseFiles } from '../storage/createCaseFiles';
 import type { PdfRenderer } from './PdfRenderer';
 

@@ -6,7 +6,7 @@ import {
   createPhotos,
 } from '../../../test/fixtures/conciliationFixtures';
 import { buildLetter, expectPhrases, readLetter } from '../../../test/fixtures/letterText';
-import { renderLetterDocx } from './renderLetterDocx';
+import { renderLetterDocx } from './rendering/renderLetterDocx';
 
 const manager = { ...createParties().landlord, name: 'Muster Verwaltung GmbH' };
 

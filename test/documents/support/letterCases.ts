@@ -5,7 +5,7 @@ import { findAuthorityById, selectAuthority } from '../../../src/utils/conciliat
 import type { LetterLanguage } from '../../../src/utils/language';
 import { buildCaseLetter } from '../../../src/utils/letters/buildCaseLetter';
 import type { LetterContent } from '../../../src/utils/letters/LetterContent';
-import { renderLetterHtml } from '../../../src/utils/letters/renderLetterHtml';
+import { renderLetterHtml } from '../../../src/utils/letters/rendering/renderLetterHtml';
 import type { LetterKind } from '../../../src/utils/prices';
 import {
   createLetter,

@@ -14,7 +14,7 @@ import {
   type Table,
 } from 'docx';
 import { toUint8Array } from 'js-base64';
-import { formatRecipientLines, recipientBox } from './addressWindow';
+import { formatRecipientLines, recipientBox } from '../addressWindow';
 import {
   createBlockElements,
   createLines,
@@ -23,7 +23,7 @@ import {
   NUMBERING_REFERENCE,
   PARAGRAPH_SPACING,
 } from './docxBlocks';
-import type { LetterBlock, LetterContent } from './LetterContent';
+import type { LetterBlock, LetterContent } from '../LetterContent';
 
 /** In millimetres. */
 const pageMargins = { top: 18, right: 19, bottom: 18, left: recipientBox.left };

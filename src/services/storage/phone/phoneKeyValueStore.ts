@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import type { KeyValueStore } from './KeyValueStore';
+import type { KeyValueStore } from '../KeyValueStore';
 
 export const phoneKeyValueStore: KeyValueStore = {
   getKeys: () => AsyncStorage.getAllKeys(),

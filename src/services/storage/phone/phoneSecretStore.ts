@@ -4,7 +4,7 @@ import {
   getItemAsync,
   setItemAsync,
 } from 'expo-secure-store';
-import type { SecretStore } from './SecretStore';
+import type { SecretStore } from '../SecretStore';
 
 // Readable while the phone is locked during a payment, and never restored to another phone.
 const options = { keychainAccessible: AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };

@@ -1,4 +1,4 @@
-import { formatRecipientLines } from './addressWindow';
+import { formatRecipientLines } from '../addressWindow';
 import { escapeHtml, renderHtmlDocument, renderTextElement } from './htmlDocument';
 import type {
   CalculationRow,
@@ -7,7 +7,7 @@ import type {
   LetterContent,
   PartyRow,
   Signer,
-} from './LetterContent';
+} from '../LetterContent';
 
 /** Above either count, smaller type keeps the sender clear of the window and page 1 on its sheet. */
 const MAX_SENDER_CHARACTER_COUNT = 170;

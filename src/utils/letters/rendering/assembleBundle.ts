@@ -7,7 +7,7 @@ import {
   type PDFEmbeddedPage,
   type PDFPage,
 } from '@cantoo/pdf-lib';
-import type { Attachment, Enclosures } from './LetterContent';
+import type { Attachment, Enclosures } from '../LetterContent';
 
 const POINTS_PER_MILLIMETRE = 72 / 25.4;
 const [pageWidth, pageHeight] = PageSizes.A4;

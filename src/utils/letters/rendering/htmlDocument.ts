@@ -1,5 +1,5 @@
-import type { Language } from '../language';
-import { recipientBox } from './addressWindow';
+import type { Language } from '../../language';
+import { recipientBox } from '../addressWindow';
 
 const PAGE_WIDTH_MILLIMETRES = 210;
 const RIGHT_MARGIN_MILLIMETRES = 19;

@@ -1,6 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
-import type { FileStore } from './FileStore';
+import type { FileStore } from '../FileStore';
 
 const TEMPORARY_DIRECTORY_NAME = 'Temporary';
 /** Where expo-print, expo-image-picker and expo-image-manipulator write their output. */

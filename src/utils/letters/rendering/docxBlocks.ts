@@ -13,7 +13,7 @@ import {
   WidthType,
   type IParagraphOptions,
 } from 'docx';
-import type { CalculationRow, LetterBlock, PartyRow, Signer } from './LetterContent';
+import type { CalculationRow, LetterBlock, PartyRow, Signer } from '../LetterContent';
 
 export const NUMBERING_REFERENCE = 'numbered';
 /** In twips. */

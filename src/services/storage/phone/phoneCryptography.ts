@@ -8,7 +8,7 @@ import {
   digestStringAsync,
   randomUUID,
 } from 'expo-crypto';
-import type { Cipher, Cryptography } from './Cryptography';
+import type { Cipher, Cryptography } from '../Cryptography';
 
 /** `AESSealedData.fromCombined` is typed to accept base64, but on Android it accepts only bytes. */
 function decodeBase64(base64: string): Uint8Array {
