@@ -132,7 +132,7 @@ function TimelineRow({
             <AppText variant="secondary" weight="semibold" color="accent">
               {t('cases.timeline.track')}
             </AppText>
-            <AppText variant="caption" color="textSecondary">
+            <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={1.4}>
               {trackingNumber}
             </AppText>
           </Touchable>

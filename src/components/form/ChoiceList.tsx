@@ -2,6 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import { View } from 'react-native';
 import { createStylesHook } from '../../theme/createStylesHook';
 import { minHeights } from '../../theme/metrics';
+import { useIsTextLarge } from '../../theme/useIsTextLarge';
 import { AppText } from '../ui/AppText';
 import { RowCard } from '../ui/Card';
 import { Icon } from '../ui/Icon';
@@ -52,6 +53,7 @@ interface ChoiceRowProps {
 /** A radio button or checkbox as a row for a `RowCard`. */
 export function ChoiceRow({ role, label, description, isChecked, onPress }: ChoiceRowProps) {
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
   return (
     <Touchable
       role={role}
@@ -61,7 +63,14 @@ export function ChoiceRow({ role, label, description, isChecked, onPress }: Choi
       onPress={() => onPress()}
       style={styles.row}
     >
-      <View style={[styles.mark, styles[role], isChecked && styles.checkedMark]}>
+      <View
+        style={[
+          styles.mark,
+          styles[role],
+          isChecked && styles.checkedMark,
+          isTextLarge && styles.loweredMark,
+        ]}
+      >
         {isChecked && role === 'checkbox' && <Icon icon={Check} color="onAccent" size={16} />}
         {isChecked && role === 'radio' && <View style={styles.dot} />}
       </View>
@@ -87,6 +96,7 @@ const useStyles = createStylesHook((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  loweredMark: { marginTop: 10 },
   radio: { borderRadius: 12 },
   checkbox: { borderRadius: 6 },
   checkedMark: { borderColor: colors.accent, backgroundColor: colors.accent },

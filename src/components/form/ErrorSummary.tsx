@@ -61,7 +61,7 @@ function ErrorRow({ message, onPress }: SummaryError) {
 }
 
 const styles = StyleSheet.create({
-  error: { paddingTop: 4 },
-  pressableError: { minHeight: 44, justifyContent: 'center' },
+  error: { paddingVertical: 4 },
+  pressableError: { minHeight: 44, paddingVertical: 4, justifyContent: 'center' },
   underlined: { textDecorationLine: 'underline' },
 });

@@ -1,6 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsTextLarge } from '../../theme/useIsTextLarge';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 
@@ -30,9 +31,10 @@ export function Field({ label, hint, error, children }: FieldProps & { children:
 }
 
 export function FieldError({ text }: { text: string }) {
+  const isTextLarge = useIsTextLarge();
   return (
     <View aria-live="polite" style={styles.error}>
-      <View style={styles.errorIcon}>
+      <View style={{ paddingTop: isTextLarge ? 10 : 2 }}>
         <Icon icon={CircleAlert} color="error" size={16} />
       </View>
       <AppText variant="secondary" weight="medium" color="error">
@@ -45,5 +47,4 @@ export function FieldError({ text }: { text: string }) {
 const styles = StyleSheet.create({
   field: { gap: 6 },
   error: { flexDirection: 'row', gap: 6 },
-  errorIcon: { paddingTop: 2 },
 });

@@ -8,6 +8,7 @@ import { StyleSheet, View } from 'react-native';
 import { tones, type Tone } from '../../theme/colors';
 import { radii, spacing } from '../../theme/metrics';
 import { useColors } from '../../theme/useColors';
+import { useIsTextLarge } from '../../theme/useIsTextLarge';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { LinkButton } from './LinkButton';
@@ -39,13 +40,14 @@ export function Notice({
   children,
 }: NoticeProps) {
   const colors = useColors();
+  const isTextLarge = useIsTextLarge();
   const { foreground, tint } = tones[tone];
   return (
     <View
       role={tone === 'error' ? 'alert' : undefined}
       style={[styles.notice, { backgroundColor: colors[tint] }, action && styles.noticeWithAction]}
     >
-      <Icon icon={icon} color={foreground} size={20} />
+      {!isTextLarge && <Icon icon={icon} color={foreground} size={20} />}
       <View style={styles.texts}>
         {title ? (
           <AppText variant="secondary" weight="bold" color={foreground}>
