@@ -107,8 +107,8 @@ export const caseAnswer: Catalogue['cases']['answer'] = {
     saving: '{{amount}} weniger',
     monthlyGap: 'Verzicht pro Monat',
     yearlyGap: 'Verzicht pro Jahr',
-    delay_one: 'Verlust durch {{count}} Monat späteren Beginn',
-    delay_other: 'Verlust durch {{count}} Monate späteren Beginn',
+    delay_one: 'Verlust durch {{count}}\u00a0Monat späteren Beginn',
+    delay_other: 'Verlust durch {{count}}\u00a0Monate späteren Beginn',
     impliedCostRate:
       'Das Angebot entspricht einer Kosten\u00adsteigerung von {{offerRate}} pro Jahr. Ihr Anspruch rechnet mit {{claimRate}}.',
     claimMet:

@@ -27,7 +27,7 @@ export const caseStatuses: Catalogue['cases']['statuses'] = {
     nextStep: 'Sie sind am Zug: Senden Sie ein neues Begehren.',
   },
   queued: {
-    badge: 'Wird gedruckt',
+    badge: 'Wartet auf den Druck',
     nextStep: 'Unser Versand\u00adpartner ist am Zug.',
   },
   handedOver: {
@@ -73,7 +73,7 @@ export const caseStatuses: Catalogue['cases']['statuses'] = {
       'Nur dieses Begehren ist verfallen. Sie können auf den nächsten Kündigungs\u00adtermin ein neues senden.',
   },
   filingQueued: {
-    badge: 'Gesuch wird gedruckt',
+    badge: 'Gesuch wartet auf Druck',
     nextStep:
       'Unser Versand\u00adpartner ist am Zug. Ihr Gesuch zählt, sobald es bei der Post ist. Wir melden uns dann.',
   },

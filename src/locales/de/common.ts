@@ -24,7 +24,7 @@ export const common: Catalogue['common'] = {
     text: 'Es wurde nichts geändert oder gelöscht. Versuchen Sie es erneut oder starten Sie Ihr Telefon neu.',
   },
   letterKinds: {
-    request: 'Herabsetzungs\u00adbegehren',
+    request: 'Herab\u00adsetzungs\u00adbegehren',
     reminder: 'Erinnerung',
     docRequest: 'Anfrage nach Belegen',
     conciliation: 'Schlichtungs\u00adgesuch',

@@ -73,7 +73,7 @@ export const caseStatuses: Catalogue['cases']['statuses'] = {
       'Seule cette demande est caduque. Vous pouvez en envoyer une nouvelle pour le prochain terme.',
   },
   filingQueued: {
-    badge: 'Requête en impression',
+    badge: 'Requête en attente d’envoi',
     nextStep:
       'Notre partenaire postal prend le relais. Votre requête compte dès que la Poste l’a reçue. Nous vous avertirons.',
   },

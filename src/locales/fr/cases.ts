@@ -9,7 +9,7 @@ export const cases: Catalogue['cases'] = {
     hero: {
       postToday: 'À poster aujourd’hui',
       request: 'Votre demande',
-      saving: 'Votre économie par mois',
+      saving: 'Votre économie par\u00a0mois',
       newRent: 'Votre nouveau loyer',
       response: 'Temps restant au bailleur pour répondre',
       filing: 'Temps restant pour la conciliation',
@@ -25,7 +25,7 @@ export const cases: Catalogue['cases'] = {
       deadline: 'Délai\u00a0: {{date}}',
       safeDateWas: 'Date sûre\u00a0: {{date}}',
       from: 'Dès le {{date}}',
-      savedPerMonth: '{{amount}} de moins par mois',
+      savedPerMonth: '{{amount}} de moins par\u00a0mois',
     },
     menu: 'Autres actions',
     actions: {
@@ -128,12 +128,12 @@ export const cases: Catalogue['cases'] = {
   untitled: 'Nouvelle vérification',
   untitledLease: 'Loyer de {{rent}}',
   untitledSelfSent: 'Demande du {{date}}',
-  perMonth: '{{amount}} par mois',
+  perMonth: '{{amount}} par\u00a0mois',
   savedSoFar: 'Déjà économisé',
   newRentFrom: 'Loyer réduit dès le',
   today: 'Aujourd’hui',
-  days_one: '{{count}} jour',
-  days_other: '{{count}} jours',
+  days_one: '{{count}}\u00a0jour',
+  days_other: '{{count}}\u00a0jours',
   deadlines: {
     sendBy: 'À envoyer d’ici au',
     response: 'Réponse attendue',

@@ -70,7 +70,7 @@ export const caseStatuses: Catalogue['cases']['statuses'] = {
     nextStep: 'È decaduta solo questa richiesta. Può inviarne una nuova per la prossima scadenza.',
   },
   filingQueued: {
-    badge: 'Istanza in stampa',
+    badge: 'Istanza in attesa di stampa',
     nextStep:
       'Tocca al nostro partner postale. L’istanza vale appena la Posta la riceve. La avviseremo.',
   },

@@ -9,7 +9,7 @@ export const cases: Catalogue['cases'] = {
     hero: {
       postToday: 'Da spedire oggi',
       request: 'La Sua richiesta',
-      saving: 'Il Suo risparmio al mese',
+      saving: 'Il Suo risparmio al\u00a0mese',
       newRent: 'La Sua nuova pigione',
       response: 'Tempo rimasto al locatore per rispondere',
       filing: 'Tempo rimasto per chiedere la conciliazione',
@@ -25,7 +25,7 @@ export const cases: Catalogue['cases'] = {
       deadline: 'Termine: {{date}}',
       safeDateWas: 'Data sicura: {{date}}',
       from: 'Inizio: {{date}}',
-      savedPerMonth: '{{amount}} in meno al mese',
+      savedPerMonth: '{{amount}} in meno al\u00a0mese',
     },
     menu: 'Altre azioni',
     actions: {
@@ -129,12 +129,12 @@ export const cases: Catalogue['cases'] = {
   untitled: 'Nuova verifica',
   untitledLease: 'Pigione di {{rent}}',
   untitledSelfSent: 'Richiesta, {{date}}',
-  perMonth: '{{amount}} al mese',
+  perMonth: '{{amount}} al\u00a0mese',
   savedSoFar: 'Risparmiato finora',
   newRentFrom: 'Inizio della riduzione',
   today: 'Oggi',
-  days_one: '{{count}} giorno',
-  days_other: '{{count}} giorni',
+  days_one: '{{count}}\u00a0giorno',
+  days_other: '{{count}}\u00a0giorni',
   deadlines: {
     sendBy: 'Da inviare entro',
     response: 'Risposta attesa',
