@@ -61,7 +61,7 @@ const useStyles = createStylesHook((colors) => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',
-    columnGap: 12,
+    columnGap: 16,
     marginTop: 8,
   },
   divider: { height: 1, marginTop: 14, marginBottom: 12, backgroundColor: colors.heroDivider },

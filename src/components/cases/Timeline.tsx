@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useFormat } from '../../locales/useFormat';
 import { minHeights } from '../../theme/metrics';
 import { useIsTextLarge } from '../../theme/useIsTextLarge';
@@ -13,6 +13,8 @@ import { Touchable } from '../ui/Touchable';
 import { TimelineMarker, type ConnectorKind, type MarkerKind } from './TimelineMarker';
 import { useTimelineTexts } from './useTimelineTexts';
 
+/** Fits a day and an abbreviated month on one line at a `fontScale` of 1. */
+const DATE_WIDTH = 60;
 const reminderKinds: TimelineEventKind[] = ['day30Reminder', 'day60Reminder'];
 const problemKinds: TimelineEventKind[] = ['returned', 'failed', 'cancelled'];
 
@@ -85,6 +87,7 @@ function TimelineRow({
   const { formatDate } = useFormat();
   // With large text, the date moves above the title to leave it the width.
   const isStacked = useIsTextLarge();
+  const dateWidth = DATE_WIDTH * useWindowDimensions().fontScale;
   const isReminder = reminderKinds.includes(event.kind);
   const trackingNumber = event.kind === 'handedOver' && event.letter?.order.trackingNumber;
   const date = (
@@ -92,7 +95,7 @@ function TimelineRow({
       aria-hidden
       variant="secondary"
       color="textSecondary"
-      style={!isStacked && styles.date}
+      style={!isStacked && [styles.date, { width: dateWidth }, isYearShown && styles.spaced]}
     >
       {formatDate(event.date, isYearShown ? 'medium' : 'short')}
     </AppText>
@@ -144,7 +147,7 @@ function TimelineRow({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 12 },
-  date: { width: 60, flexShrink: 0, marginRight: -4, paddingVertical: 2 },
+  date: { flexShrink: 0, marginRight: -4, paddingVertical: 2 },
   content: { flex: 1 },
   spaced: { paddingBottom: 12 },
   reminder: { paddingTop: 2 },

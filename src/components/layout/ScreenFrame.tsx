@@ -49,7 +49,7 @@ export function ScreenFrame({
                   <AppText
                     variant="caption"
                     color="textSecondary"
-                    align="center"
+                    align={footnoteIcon ? 'left' : 'center'}
                     maxFontSizeMultiplier={1.4}
                   >
                     {footnote}

@@ -28,11 +28,14 @@ export function AppText({
 }: AppTextProps) {
   const colors = useColors();
   const { fontSize, lineHeight, letterSpacing, maxScale } = textVariants[variant];
+  // Android ignores soft hyphens unless hyphenation is enabled.
+  const hasSoftHyphen =
+    typeof textProps.children === 'string' && textProps.children.includes('\u00ad');
   return (
     <Text
       role={variant === 'title' || variant === 'section' ? 'heading' : undefined}
       maxFontSizeMultiplier={maxScale}
-      android_hyphenationFrequency={variant === 'title' ? 'normal' : 'none'}
+      android_hyphenationFrequency={variant === 'title' || hasSoftHyphen ? 'normal' : 'none'}
       {...textProps}
       style={[
         {
