@@ -65,7 +65,7 @@ export const caseStatuses: Catalogue['cases']['statuses'] = {
   filingLate: {
     badge: 'Vielleicht noch rechtzeitig',
     nextStep:
-      'Das sichere Datum ist vorbei, die gesetzliche Frist kann aber einige Tage später enden. Drucken und unterschreiben Sie das Schlichtungs\u00adgesuch und geben Sie es heute auf.',
+      'Das sichere Datum ist vorbei, die gesetzliche Frist kann aber einige Tage später enden. Drucken und unterschreiben Sie das Schlichtungs\u00adgesuch und bringen Sie es heute zur Post.',
   },
   filingMissed: {
     badge: 'Frist abgelaufen',

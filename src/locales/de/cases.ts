@@ -97,10 +97,10 @@ export const cases: Catalogue['cases'] = {
       },
     },
     savedPerYear: 'Ersparnis pro Jahr',
-    viewPdf: 'PDF ansehen · {{date}}',
+    viewPdf: 'PDF vom {{date}}',
     viewUnsentPdf: 'PDF ansehen · nicht versandt',
     conciliation: 'Schlichtung',
-    conciliationText: 'Gesuch, Verhandlung und Ergebnis',
+    conciliationText: 'Gesuch, Verhandlung, Ergebnis',
     completeDetails: 'Mietvertrag ergänzen und unter\u00adschreiben',
     completeDetailsText: 'Einmal nötig, für weitere Briefe',
     closeTitle: 'Diesen Fall abschliessen?',
@@ -143,11 +143,11 @@ export const cases: Catalogue['cases'] = {
   home: {
     emptyTitle: 'Zahlen Sie\nzu viel Miete?',
     emptyText:
-      'Sinkt der Referenz\u00adzinssatz, können Sie eine tiefere Miete verlangen. Prüfen Sie es in zwei Minuten.',
+      'Sinkt der Referenz\u00adzinssatz, können Sie eine Senkung verlangen. Geprüft in zwei Minuten.',
     freeCheck: 'Kostenlose Prüfung',
     freeCheckText: 'Amtliche Zins- und Teuerungsdaten',
     weSend: 'Wir drucken und versenden',
-    weSendText: 'In der App unterschreiben, ab {{price}}',
+    weSendText: 'Hier unterschreiben, ab\u00a0{{price}}',
     checkClaim: 'Anspruch prüfen',
     privacyNote: 'Kein Konto. Ihre Fälle bleiben auf diesem Telefon.',
     title: 'Ihre Fälle',
@@ -176,7 +176,7 @@ export const cases: Catalogue['cases'] = {
     label: 'Verlauf',
     events: {
       created: 'Fall angelegt',
-      selfSent: 'Begehren selbst aufgegeben',
+      selfSent: 'Begehren selbst versandt',
       paid: 'Unter\u00adschrieben und bezahlt',
       handedOver: 'Der Post übergeben',
       delivered: 'Zugestellt',
@@ -191,7 +191,7 @@ export const cases: Catalogue['cases'] = {
       accepted: 'Zusage erhalten',
       partial: 'Angebot erhalten',
       refused: 'Ablehnung erhalten',
-      filingPosted: 'Gesuch selbst aufgegeben',
+      filingPosted: 'Gesuch selbst versandt',
       hearing: 'Verhandlung',
       agreement: 'Einigung erzielt',
       noAgreement: 'Keine Einigung',
@@ -233,7 +233,7 @@ export const cases: Catalogue['cases'] = {
     conciliationPrice: 'Gratis drucken oder für {{price}} senden',
     conciliationPrintOnly: 'Gratis drucken und unterschreiben',
     conciliationText: 'Die Behörde lädt beide Seiten ein. Das Verfahren selbst ist kostenlos.',
-    conciliationEarly: 'Sie können das Gesuch jetzt vorbereiten und ab {{date}} aufgeben.',
+    conciliationEarly: 'Sie können das Gesuch jetzt vorbereiten und ab {{date}} einreichen.',
     alreadySent: 'Gesendet am {{date}}',
     unavailable: {
       answered: 'Nicht nötig: Sie haben eine Antwort erhalten.',
@@ -259,7 +259,7 @@ export const cases: Catalogue['cases'] = {
     clearDeliveredDate: 'Zustelldatum entfernen',
     submit: 'Begehren verfolgen',
     errors: {
-      sentDateMissing: 'Wählen Sie den Tag, an dem Sie das Begehren aufgegeben haben.',
+      sentDateMissing: 'Wählen Sie den Tag, an dem Sie das Begehren versandt haben.',
       sentInFuture: 'Der Tag der Aufgabe kann nicht in der Zukunft liegen.',
       sentTooLongAgo: 'Das ist über fünf Jahre her. Prüfen Sie die Jahreszahl.',
       sentAfterAnswer:

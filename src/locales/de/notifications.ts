@@ -25,7 +25,7 @@ export const notifications: Catalogue['notifications'] = {
   fileAgain: {
     title: 'Sie können erneut eine Senkung verlangen',
     text: 'Der Referenz\u00adzinssatz ist auf {{rate}} gesunken.',
-    saving: '{{amount}} weniger pro Monat',
+    saving: '{{amount}} weniger pro\u00a0Monat',
     includesOpenRequest: 'samt Ihrem offenen Begehren',
     lease: 'Nettomietzins {{amount}}',
     checkHint: 'Die kostenlose Prüfung zeigt, ob Sie Anspruch haben.',
@@ -33,8 +33,7 @@ export const notifications: Catalogue['notifications'] = {
   },
   calendar: {
     title: 'Zum Kalender hinzufügen',
-    subtitle:
-      'Als Kalender\u00addatei. Wird Ihr Kalender nicht angeboten, senden Sie sie sich per E-Mail.',
+    subtitle: 'Wird Ihr Kalender nicht angeboten, mailen Sie sich die Datei.',
     fileName: 'Senkli-Fristen',
     responseDeadline: {
       title: 'Antwort der Vermieterschaft fällig',

@@ -101,8 +101,8 @@ export const caseAnswer: Catalogue['cases']['answer'] = {
     claimColumn: 'Votre demande',
     offerColumn: 'L’offre',
     saving: '{{amount}} de moins',
-    monthlyGap: 'Vous cédez par mois',
-    yearlyGap: 'Vous cédez par an',
+    monthlyGap: 'Perte par mois',
+    yearlyGap: 'Perte par an',
     delay_one: 'Perte due à {{count}} mois de report',
     delay_other: 'Perte due à {{count}} mois de report',
     impliedCostRate:

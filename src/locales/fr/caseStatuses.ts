@@ -33,7 +33,7 @@ export const caseStatuses: Catalogue['cases']['statuses'] = {
   handedOver: {
     badge: 'Remise à la Poste',
     nextStep:
-      'La Poste prend le relais. Les 30 jours de votre bailleur courent dès la distribution.',
+      'La Poste prend le relais. Les 30\u00a0jours de votre bailleur courent dès la distribution.',
   },
   awaitingResponse: {
     badge: 'En attente de réponse',
@@ -99,7 +99,7 @@ export const caseStatuses: Catalogue['cases']['statuses'] = {
     nextStep: 'Gardez l’accord avec votre bail. La prochaine vérification partira de ce loyer.',
   },
   noAgreement: {
-    badge: 'Pas d’accord',
+    badge: 'Aucun accord',
     nextStep:
       'À vous d’agir. Le courrier de l’autorité indique vos options et un délai court. Demandez conseil sans tarder si vous voulez continuer.',
   },

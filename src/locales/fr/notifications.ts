@@ -18,14 +18,14 @@ export const notifications: Catalogue['notifications'] = {
   rateAlert: {
     title: 'Alerte de taux',
     off: 'Notification gratuite quand le taux baisse',
-    active: 'Activée. Nous vous préviendrons quand le taux baissera',
+    active: 'Activée pour la prochaine baisse',
     blocked: 'Démarre dès que vous autorisez les notifications',
     pending: 'Pas encore active, faute de connexion',
   },
   fileAgain: {
     title: 'Vous pouvez refaire une demande',
     text: 'Le taux de référence a baissé à {{rate}}.',
-    saving: '{{amount}} de moins par mois',
+    saving: '{{amount}} de moins par\u00a0mois',
     includesOpenRequest: 'demande en cours comprise',
     lease: 'Loyer net {{amount}}',
     checkHint: 'La vérification gratuite indique si vous y avez droit.',
@@ -33,7 +33,7 @@ export const notifications: Catalogue['notifications'] = {
   },
   calendar: {
     title: 'Ajouter au calendrier',
-    subtitle: 'En fichier. Si votre calendrier n’est pas proposé, envoyez-le-vous par e-mail.',
+    subtitle: 'Si votre calendrier n’est pas proposé, envoyez-vous le fichier par e-mail.',
     fileName: 'Senkli-delais',
     responseDeadline: {
       title: 'Réponse du bailleur attendue',
