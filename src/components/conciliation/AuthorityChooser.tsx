@@ -9,10 +9,12 @@ import {
   type Authority,
 } from '../../utils/conciliation/authorities';
 import { cantonNames } from '../../utils/conciliation/cantons';
+import { hyphenateAuthorityName } from '../../utils/conciliation/hyphenateAuthorityName';
 import { SelectField } from '../form/SelectField';
 import { AppText } from '../ui/AppText';
 import { RowCard } from '../ui/Card';
 import { ListRow } from '../ui/ListRow';
+import { Notice } from '../ui/Notice';
 
 interface AuthorityChooserProps {
   rentalAddress: Address;
@@ -43,7 +45,7 @@ export function AuthorityChooser({ rentalAddress, onChoose }: AuthorityChooserPr
         {authorities.map((authority) => (
           <ListRow
             key={authority.id}
-            title={authority.address.name}
+            title={hyphenateAuthorityName(authority.address.name)}
             subtitle={describeAuthority(authority)}
             onPress={() => onChoose(authority)}
           />
@@ -54,6 +56,9 @@ export function AuthorityChooser({ rentalAddress, onChoose }: AuthorityChooserPr
 
   return (
     <>
+      {candidates.length === 0 && (
+        <Notice tone="accent" text={t('conciliation.authority.notFound')} />
+      )}
       {candidates.length > 1 && (
         <AppText variant="secondary" color="textSecondary">
           {t('conciliation.authority.unsure')}

@@ -6,6 +6,7 @@ import { formatAddressLines } from '../../utils/address/formatAddress';
 import type { SelectedAuthority } from '../../utils/case/conciliationSchema';
 import { authorityDirectoryDate, findAuthorityById } from '../../utils/conciliation/authorities';
 import { cantonNames } from '../../utils/conciliation/cantons';
+import { hyphenateAuthorityName } from '../../utils/conciliation/hyphenateAuthorityName';
 import { languageNames, type LetterLanguage } from '../../utils/language';
 import { ChoiceList } from '../form/ChoiceList';
 import { Field } from '../form/Field';
@@ -42,7 +43,7 @@ export function AuthorityDetails({
       )}
       <Card gap={8} style={{ paddingBottom: 4 }}>
         <Badge label={cantonNames[authority.canton] ?? authority.canton} tone="accent" />
-        <AppText weight="semibold">{authority.address.name}</AppText>
+        <AppText weight="semibold">{hyphenateAuthorityName(authority.address.name)}</AppText>
         <AppText>{formatAddressLines(authority.address).join('\n')}</AppText>
         <Divider />
         <AppText variant="secondary" color="textSecondary">
@@ -69,7 +70,7 @@ export function AuthorityDetails({
       ) : (
         <AppText variant="secondary" color="textSecondary">
           {t('conciliation.authority.languageText', {
-            language: languageNames[authority.language],
+            language: t(`conciliation.authority.languageNames.${authority.language}`),
           })}
         </AppText>
       )}

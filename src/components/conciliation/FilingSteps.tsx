@@ -5,6 +5,7 @@ import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
 import type { Filing } from '../../utils/conciliation/filing';
 import { listMissingPhotos } from '../../utils/conciliation/filingRules';
+import { hyphenateAuthorityName } from '../../utils/conciliation/hyphenateAuthorityName';
 import { getGroupPhotos } from '../../utils/conciliation/photos';
 import { RowCard } from '../ui/Card';
 import { ListRow } from '../ui/ListRow';
@@ -28,7 +29,7 @@ export function FilingSteps({ filing, hasAnswer, onOpen }: FilingStepsProps) {
   function describeAuthority() {
     if (!authority) return t('conciliation.steps.authorityMissing');
     return authority.isAddressConfirmed
-      ? authority.address.name
+      ? hyphenateAuthorityName(authority.address.name)
       : t('conciliation.steps.addressUnchecked');
   }
 

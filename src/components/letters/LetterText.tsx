@@ -59,7 +59,9 @@ function Block({ block }: { block: LetterBlock }) {
       return block.rows.map(({ label, detail, value, isTotal }) => (
         <View accessible key={label}>
           <View style={styles.figure}>
-            <AppText weight={isTotal ? 'semibold' : 'regular'}>{label}</AppText>
+            <AppText weight={isTotal ? 'semibold' : 'regular'} style={styles.label}>
+              {label}
+            </AppText>
             <AppText weight={isTotal ? 'semibold' : 'regular'} isTabular>
               {value}
             </AppText>
@@ -75,7 +77,8 @@ const styles = StyleSheet.create({
   figure: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'space-between',
+    justifyContent: 'flex-end',
     columnGap: 12,
   },
+  label: { flexGrow: 1 },
 });

@@ -113,12 +113,13 @@ function PdfDocument({
 const useStyles = createStylesHook((colors) => ({
   tabs: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     gap: 8,
     paddingHorizontal: spacing.screenMargin,
     paddingTop: 4,
     paddingBottom: 12,
   },
-  tab: { flex: 1, paddingHorizontal: 8 },
+  tab: { flexGrow: 1, paddingHorizontal: 8 },
   scrollContent: {
     flexGrow: 1,
     gap: spacing.cardGap,

@@ -5,12 +5,11 @@ export const conciliation: Catalogue['conciliation'] = {
   title: 'Schlichtung beantragen',
   introduction: 'Die Behörde lädt beide Seiten persönlich vor. Das Verfahren ist kostenlos.',
   unavailable: 'Es gibt kein Begehren zum Weiterziehen',
-  unavailableText:
-    'Die Schlichtung folgt auf ein versandtes Herabsetzungsbegehren mit vollständigen Angaben.',
+  unavailableText: 'Die Schlichtung folgt auf ein versandtes Begehren mit vollständigen Angaben.',
   timing: {
     tooEarly: {
       title: 'Ab {{firstDate}} zur Post bringen',
-      text: 'Ihre Vermieterschaft hat noch Zeit zu antworten. Sie können schon alles vorbereiten. Ihr letzter Tag ist der {{lastDate}}.',
+      text: 'Ihre Vermieterschaft hat noch Zeit zu antworten. Sie können schon alles vorbereiten. Der letzte Tag für Ihr Gesuch ist der {{lastDate}}.',
     },
     inTime: {
       title: 'Bis {{lastDate}} zur Post bringen',
@@ -71,9 +70,9 @@ export const conciliation: Catalogue['conciliation'] = {
   },
   restrictions: {
     inkRequired:
-      'Dieser Kanton verlangt handschriftliche Unterschriften. Bitte drucken und unterschreiben Sie.',
+      'Dieser Kanton verlangt handschriftliche Unterschriften. Bitte drucken und unterschreiben Sie das Gesuch.',
     deadlineNear:
-      'Wir erreichen die Post nicht mehr sicher rechtzeitig. Bitte drucken, unterschreiben und versenden Sie selbst.',
+      'Für unseren Versand ist die Frist zu knapp. Bitte drucken, unterschreiben und versenden Sie das Gesuch selbst.',
     tooEarly: 'Wir können es ab {{firstDate}} versenden.',
     tooManyPages:
       'Mit den Kopien sind es zu viele Seiten für unseren Versand. Entfernen Sie Fotos oder drucken Sie selbst.',
@@ -85,6 +84,8 @@ export const conciliation: Catalogue['conciliation'] = {
     suggested: 'Für Ihre Adresse möglich',
     others: 'Andere Behörden',
     canton: 'Kanton',
+    notFound:
+      'Zu dieser Adresse haben wir keine Behörde gefunden. Wählen Sie den Kanton und dann die Behörde.',
     unsure: 'Unsicher? Ihre Gemeinde sagt Ihnen, welche zuständig ist.',
     addressDate:
       'Aus der Liste des Bundesamts für Wohnungswesen vom {{date}}. Eine Behörde kann seither umgezogen sein.',
@@ -96,6 +97,7 @@ export const conciliation: Catalogue['conciliation'] = {
     chooseOther: 'Andere Behörde wählen',
     language: 'Sprache des Gesuchs',
     languageText: 'Das Verfahren läuft in der Sprache der Behörde: {{language}}.',
+    languageNames: { de: 'Deutsch', fr: 'Französisch', it: 'Italienisch' },
     serves: 'Gemeinde: {{municipalities}}',
   },
   parties: {
@@ -121,7 +123,7 @@ export const conciliation: Catalogue['conciliation'] = {
     groups: {
       lease: 'Mietvertrag',
       rentNotice: 'Letzte Mietzins\u00adanpassung',
-      ownRequest: 'Ihr Herabsetzungs\u00adbegehren',
+      ownRequest: 'Ihr Begehren',
       answer: 'Antwort der Vermieterschaft',
     },
     required: '1 bis {{maxCount}} Seiten',
@@ -195,7 +197,7 @@ export const conciliation: Catalogue['conciliation'] = {
     kinds: {
       agreement: 'Tieferer Mietzins',
       noAgreement: 'Keine Einigung',
-      withdrawn: 'Gesuch zurückgezogen',
+      withdrawn: 'Gesuch zurück\u00adgezogen',
     },
     date: 'Datum des Ergebnisses',
     noAgreementText:

@@ -4,12 +4,11 @@ export const send: Catalogue['send'] = {
   signatures: {
     title: 'Mit dem Finger unterschreiben',
     introduction_one: 'Unterschreiben Sie wie auf Papier.',
-    introduction_other:
-      'Alle, die im Mietvertrag stehen, unterschreiben. Reichen Sie das Telefon weiter.',
+    introduction_other: 'Alle Mietenden unterschreiben. Reichen Sie das Telefon weiter.',
     position: '{{number}} von {{total}}',
     canvasLabel: 'Unterschriftsfeld für {{name}}',
     canvasHint: 'Doppeltippen und halten, dann unterschreiben.',
-    signAboveLine: 'Über der Linie unterschreiben',
+    signAboveLine: 'Hier unterschreiben',
     clear: 'Löschen',
     accept: 'Bestätigen',
     signed: 'Unterschrieben',
@@ -26,7 +25,7 @@ export const send: Catalogue['send'] = {
   },
   changed: {
     title: 'Die Zahlen haben sich geändert',
-    text: 'Bitte prüfen Sie sie und unterschreiben Sie den neuen Brief.',
+    text: 'Bitte prüfen Sie die Zahlen und unterschreiben Sie den neuen Brief.',
     parties: 'Die Angaben im Brief haben sich geändert. Bitte unterschreiben Sie neu.',
     rate: 'Referenzzinssatz',
     cpi: 'Landesindex',
@@ -83,7 +82,7 @@ export const send: Catalogue['send'] = {
     payment: 'Zahlung',
     letter: 'Brief',
     unpaid: { payment: 'Nichts belastet', letter: 'Nicht versandt' },
-    unconfirmed: { payment: 'Noch nicht bestätigt', letter: 'Versand nach Zahlung' },
+    unconfirmed: { payment: 'Unbestätigt', letter: 'Nach Zahlung' },
   },
   problems: {
     offline: {
@@ -142,7 +141,7 @@ export const send: Catalogue['send'] = {
     },
     queued: {
       title: 'Beim Versandpartner in Auftrag',
-      text: 'Er wird voraussichtlich am {{date}} gedruckt und der Post übergeben. Sie müssen nichts tun.',
+      text: 'Der Brief wird voraussichtlich am {{date}} gedruckt und der Post übergeben. Sie müssen nichts tun.',
     },
     cancelling: {
       title: 'Stornierung angefragt',
@@ -166,7 +165,7 @@ export const send: Catalogue['send'] = {
     },
     wrongAddress: {
       title: 'Brief zurück: falsche Adresse',
-      text: 'Die Vermieterschaft hat ihn nicht erhalten. Senden Sie ein neues Begehren an die richtige Adresse. Es gelten neue Daten.',
+      text: 'Die Vermieterschaft hat ihn nicht erhalten. Senden Sie ein neues Begehren an die richtige Adresse. Es gelten neue Termine.',
     },
     returnedUnknown: {
       title: 'Der Brief kam zurück',

@@ -82,6 +82,7 @@ export const conciliation = {
     suggested: 'Possible for your address',
     others: 'Other authorities',
     canton: 'Canton',
+    notFound: 'We found no authority for this address. Choose the canton, then the authority.',
     unsure: 'Not sure? Your municipality can tell you which one is responsible.',
     addressDate:
       'From the Federal Office for Housing’s list of {{date}}. An office may have moved since.',
@@ -93,6 +94,7 @@ export const conciliation = {
     chooseOther: 'Choose another authority',
     language: 'Language of the letter',
     languageText: 'Proceedings run in the authority’s language: {{language}}.',
+    languageNames: { de: 'German', fr: 'French', it: 'Italian' },
     serves: 'Municipality: {{municipalities}}',
   },
   parties: {

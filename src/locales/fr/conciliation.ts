@@ -85,6 +85,8 @@ export const conciliation: Catalogue['conciliation'] = {
     suggested: 'Possibles pour votre adresse',
     others: 'Autres autorités',
     canton: 'Canton',
+    notFound:
+      'Nous n’avons trouvé aucune autorité pour cette adresse. Choisissez le canton, puis l’autorité.',
     unsure: 'Un doute\u00a0? Votre commune vous dira laquelle est compétente.',
     addressDate:
       'Selon la liste de l’Office fédéral du logement du {{date}}. Une autorité peut avoir déménagé depuis.',
@@ -96,21 +98,22 @@ export const conciliation: Catalogue['conciliation'] = {
     chooseOther: 'Choisir une autre autorité',
     language: 'Langue de la requête',
     languageText: 'La procédure se déroule dans la langue de l’autorité\u00a0: {{language}}.',
+    languageNames: { de: 'l’allemand', fr: 'le français', it: 'l’italien' },
     serves: 'Commune\u00a0: {{municipalities}}',
   },
   parties: {
     title: 'Qui est concerné\u00a0?',
     phoneNumber: 'Votre numéro de téléphone',
     phoneHint: 'Pour que l’autorité puisse vous joindre. Il figure sur chaque exemplaire.',
-    phoneMissing: 'Saisissez votre numéro de téléphone.',
+    phoneMissing: 'Indiquez votre numéro de téléphone.',
     phoneMalformed:
-      'Saisissez le numéro complet, par exemple 079 123 45 67, ou avec + et l’indicatif du pays.',
+      'Indiquez le numéro complet, par exemple 079 123 45 67, ou avec + et l’indicatif du pays.',
     landlord: 'Bailleur',
     landlordHint: 'La partie adverse est le bailleur désigné dans le bail, et non la gérance.',
     useManagerAddress: 'Utiliser l’adresse de la gérance (c/o)',
     hasNonSigningTenant: 'Un colocataire ne signera pas',
     nonSigningHint:
-      'Tous les locataires doivent être parties. La requête désigne cette personne comme autre partie adverse.',
+      'Tous les locataires doivent être parties à la procédure. La requête désigne cette personne comme autre partie adverse.',
     nonSigningTenant: 'Personne qui ne signe pas',
     someoneElse: 'Une autre personne figurant au bail',
   },
@@ -130,7 +133,7 @@ export const conciliation: Catalogue['conciliation'] = {
     camera: 'Appareil photo',
     library: 'Galerie',
     cameraDenied:
-      'Senkli n’a pas accès à l’appareil photo. Choisissez des photos dans votre galerie ou autorisez-le dans les réglages.',
+      'Senkli n’a pas accès à l’appareil photo. Choisissez des photos dans votre galerie ou autorisez l’accès dans les réglages.',
     openSettings: 'Ouvrir les réglages',
     progress: 'Préparation de la photo {{number}} sur {{total}}',
     pickerFailed: 'Impossible d’ouvrir l’appareil photo ou la galerie. Essayez l’autre source.',

@@ -9,7 +9,7 @@ export const send: Catalogue['send'] = {
     position: '{{number}} sur {{total}}',
     canvasLabel: 'Zone de signature de {{name}}',
     canvasHint: 'Touchez deux fois et maintenez, puis tracez votre signature.',
-    signAboveLine: 'Signez au-dessus de la ligne',
+    signAboveLine: 'Signez sur la ligne',
     clear: 'Effacer',
     accept: 'Valider',
     signed: 'Signé',
@@ -84,7 +84,7 @@ export const send: Catalogue['send'] = {
     payment: 'Paiement',
     letter: 'Lettre',
     unpaid: { payment: 'Aucun débit', letter: 'Non envoyée' },
-    unconfirmed: { payment: 'Non confirmé', letter: 'Part une fois payée' },
+    unconfirmed: { payment: 'Non confirmé', letter: 'Part si payée' },
   },
   problems: {
     offline: {
@@ -143,7 +143,7 @@ export const send: Catalogue['send'] = {
     },
     queued: {
       title: 'Confiée au partenaire postal',
-      text: 'Elle devrait être imprimée et remise à la poste le {{date}}. Vous n’avez rien à faire.',
+      text: 'Elle devrait être imprimée et remise à la Poste le {{date}}. Vous n’avez rien à faire.',
     },
     cancelling: {
       title: 'Annulation demandée',
@@ -171,7 +171,7 @@ export const send: Catalogue['send'] = {
     },
     returnedUnknown: {
       title: 'La lettre est revenue',
-      text: 'La poste n’a pas donné de motif. Vérifiez l’adresse et envoyez une nouvelle demande si elle était fausse. Par prudence, respectez le délai indiqué ici.',
+      text: 'La Poste n’a pas donné de motif. Vérifiez l’adresse et envoyez une nouvelle demande si elle était fausse. Par prudence, respectez le délai indiqué ici.',
     },
     returnedFollowUp: {
       title: 'La lettre est revenue',

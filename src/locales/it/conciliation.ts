@@ -84,6 +84,8 @@ export const conciliation: Catalogue['conciliation'] = {
     suggested: 'Possibili per il suo indirizzo',
     others: 'Altre autorità',
     canton: 'Cantone',
+    notFound:
+      'Non abbiamo trovato un’autorità per questo indirizzo. Scelga il cantone e poi l’autorità.',
     unsure: 'In caso di dubbio, il suo Comune le dirà quale è competente.',
     addressDate:
       'Dall’elenco dell’Ufficio federale delle abitazioni (stato: {{date}}). Un ufficio può aver traslocato nel frattempo.',
@@ -95,6 +97,7 @@ export const conciliation: Catalogue['conciliation'] = {
     chooseOther: 'Scegli un’altra autorità',
     language: 'Lingua dell’istanza',
     languageText: 'La procedura si svolge nella lingua dell’autorità: {{language}}.',
+    languageNames: { de: 'il tedesco', fr: 'il francese', it: 'l’italiano' },
     serves: 'Comune: {{municipalities}}',
   },
   parties: {

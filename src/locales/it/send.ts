@@ -81,7 +81,7 @@ export const send: Catalogue['send'] = {
     payment: 'Pagamento',
     letter: 'Lettera',
     unpaid: { payment: 'Nessun addebito', letter: 'Non inviata' },
-    unconfirmed: { payment: 'Non ancora confermato', letter: 'Parte dopo il pagamento' },
+    unconfirmed: { payment: 'In attesa', letter: 'Parte se pagata' },
   },
   problems: {
     offline: {

@@ -17,6 +17,7 @@ function FilingOverview(props: FilingScreenProps<'Conciliation'>) {
   const timing = getFilingTiming(rentCase, deadlines, useToday());
   const hasAnswer = rentCase.answer !== null;
   const isMailed = isFilingMailed(rentCase);
+  const hasRouteChoice = timing !== 'filed' && !isMailed;
   if (timing === 'missed') return <MissedFilingScreen {...props} />;
   return (
     <Screen
@@ -34,10 +35,10 @@ function FilingOverview(props: FilingScreenProps<'Conciliation'>) {
         hasAnswer={hasAnswer}
         onOpen={(step) => navigation.navigate(stepRoutes[step], { caseId: rentCase.id })}
       />
-      <PrintRouteCard {...props}>
+      <PrintRouteCard {...props} isRecommended={hasRouteChoice}>
         <PostedButton variant="plain" caseId={rentCase.id} timing={timing} deadlines={deadlines} />
       </PrintRouteCard>
-      {timing !== 'filed' && !isMailed && <MailRouteCard {...props} />}
+      {hasRouteChoice && <MailRouteCard {...props} />}
     </Screen>
   );
 }

@@ -11,7 +11,6 @@ import { useDownloadWord } from '../../hooks/conciliation/useDownloadWord';
 import { useFormat } from '../../locales/useFormat';
 import {
   findMailingRestriction,
-  isFilingMailed,
   listMissingDetails,
   listMissingItems,
   type MissingItem,
@@ -37,8 +36,9 @@ export function PrintRouteCard({
   navigation,
   rentCase,
   filing,
+  isRecommended,
   children,
-}: FilingScreenProps<'Conciliation'> & { children: ReactNode }) {
+}: FilingScreenProps<'Conciliation'> & { isRecommended: boolean; children: ReactNode }) {
   const { t } = useTranslation();
   const { downloadWord, isDownloading } = useDownloadWord(rentCase);
   const missingDetails = listMissingDetails(filing);
@@ -52,7 +52,7 @@ export function PrintRouteCard({
   return (
     <RouteCard
       icon={Printer}
-      badge={isFilingMailed(rentCase) ? undefined : t('conciliation.routes.recommended')}
+      badge={isRecommended ? t('conciliation.routes.recommended') : undefined}
       title={t('conciliation.routes.printTitle')}
       price={t('conciliation.routes.free')}
       text={t('conciliation.routes.printText')}

@@ -8,6 +8,7 @@ import type { useMailClass } from '../../hooks/send/useMailClass';
 import { useFormat } from '../../locales/useFormat';
 import type { RootNavigation } from '../../navigation/Stack';
 import type { RentCase } from '../../utils/case/caseSchema';
+import { hyphenateAuthorityName } from '../../utils/conciliation/hyphenateAuthorityName';
 import { formatAmount, formatChf } from '../../utils/format/formatNumbers';
 import { formatRecipientLines } from '../../utils/letters/addressWindow';
 import type { LetterContent } from '../../utils/letters/LetterContent';
@@ -26,6 +27,7 @@ export function LetterSummary({ rentCase, content, mailClass }: LetterSummaryPro
   const { kind, recipientAddress, signers } = content;
   const claim = kind === 'request' ? rentCase.signedTerms?.claim : undefined;
   const params = { caseId: rentCase.id };
+  const recipient = formatRecipientLines(recipientAddress).join(', ');
   const signerNames = signers.map(({ name }) => name).join(', ');
 
   function changeRecipient() {
@@ -38,7 +40,7 @@ export function LetterSummary({ rentCase, content, mailClass }: LetterSummaryPro
     <RowCard>
       <SummaryRow
         label={t('send.preview.recipient')}
-        value={formatRecipientLines(recipientAddress).join(', ')}
+        value={kind === 'conciliation' ? hyphenateAuthorityName(recipient) : recipient}
         onChange={changeRecipient}
       />
       {claim ? (

@@ -44,7 +44,7 @@ function Signatures({ rentCase, navigation }: CaseScreenProps<'Signatures'>) {
           <ChangedFiguresNotice signedClaim={outdatedTerms.claim} currentClaim={claim} />
         ))
       }
-      note={`${termsText} ${t('send.signatures.legalNote')}`}
+      note={`${termsText}\n\n${t('send.signatures.legalNote')}`}
       names={parties.tenantNames}
       signatures={signatures}
       onChange={changeSignature}

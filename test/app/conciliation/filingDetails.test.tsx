@@ -22,7 +22,9 @@ describe('authority', () => {
 
   test('a sole candidate is preselected and shown with the date of its address', async () => {
     await openAuthority('8400', 'Winterthur');
-    expect(screen.getByText('Bezirksgericht Winterthur, Schlichtungsbehörde')).toBeOnTheScreen();
+    expect(
+      screen.getByText('Bezirksgericht Winterthur, Schlichtungs\u00adbehörde'),
+    ).toBeOnTheScreen();
     expect(screen.getByText(/list of 8\sJuly 2026/)).toBeOnTheScreen();
   });
 
