@@ -48,7 +48,6 @@ export function ResultChangeSheet({
       onClose={onClose}
       footer={<Button label={t('wizard.local.changed.submit')} onPress={onAccept} />}
     >
-      <AppText color="textSecondary">{t('wizard.local.changed.text')}</AppText>
       <RowCard>
         {listValues(change.next).map(({ label, value }, index) => {
           const previousValue = previousValues[index] ?? value;
@@ -73,6 +72,7 @@ export function ResultChangeSheet({
           );
         })}
       </RowCard>
+      <AppText color="textSecondary">{t('wizard.local.changed.text')}</AppText>
     </Sheet>
   );
 }

@@ -3,8 +3,8 @@ import type { Catalogue } from '../Catalogue';
 export const officialData: Catalogue['officialData'] = {
   hero: {
     title: 'Referenz\u00adzinssatz',
-    caption: 'Publiziert {{date}} · seit {{month}}',
-    staleCaption: 'Publiziert {{date}} · eventuell überholt',
+    caption: 'Publiziert {{date}}, gilt seit {{month}}',
+    staleCaption: 'Publiziert {{date}}, eventuell überholt',
   },
   chart: {
     description:
@@ -28,8 +28,8 @@ export const officialData: Catalogue['officialData'] = {
   history: {
     title: 'Zinsverlauf',
     nextPublication: 'Nächste Publikation',
-    nextPublicationDate_one: '{{date}} · morgen',
-    nextPublicationDate_other: '{{date}} · in {{count}} Tagen',
+    nextPublicationDate_one: '{{date}}, morgen',
+    nextPublicationDate_other: '{{date}}, in {{count}} Tagen',
     nextPublicationToday: 'Heute, etwa um 8 Uhr',
     stepsBelow_one: '{{count}} Stufe unter Ihrem Satz',
     stepsBelow_other: '{{count}} Stufen unter Ihrem Satz',
@@ -61,7 +61,7 @@ export const officialData: Catalogue['officialData'] = {
       rateStatus: '{{rate}} · Stand: {{date}}',
       rate: 'Referenz\u00adzinssatz',
       cpi: 'Landesindex der Konsumenten\u00adpreise',
-      cpiCredit: 'Quelle: Bundesamt für Statistik (BFS), Landesindex der Konsumentenpreise',
+      cpiCredit: 'Quelle: Bundesamt für Statistik (BFS), Landesindex der Konsumenten\u00adpreise',
       cpiStatus: 'Neuester Monat: {{month}}',
     },
     bwoCredit: 'Quelle: Bundesamt für Wohnungswesen (BWO)',

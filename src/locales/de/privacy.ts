@@ -4,7 +4,7 @@ export const privacy: Catalogue['settings']['privacy'] = {
   title: 'Datenschutz',
   heading: 'Ihre Fälle bleiben auf diesem Telefon',
   introduction:
-    'Sie sind verschlüsselt gespeichert. Es gibt kein Konto, keine Werbung und kein Tracking. Nur Folgendes verlässt Ihr Telefon.',
+    'Dort sind sie verschlüsselt gespeichert. Es gibt kein Konto, keine Werbung und kein Tracking. Nur Folgendes verlässt Ihr Telefon.',
   labels: { data: 'Was', recipient: 'An wen', retention: 'Wie lange' },
   transfers: {
     connection: {
@@ -38,7 +38,7 @@ export const privacy: Catalogue['settings']['privacy'] = {
     },
     push: {
       title: 'Bei Zinsalarm oder Meldungen zum Brief',
-      data: 'Die Push-Adresse Ihres Telefons, Ihre Sprache und ob der Zinsalarm an ist. Die Mitteilungen enthalten weder Namen noch Adresse. Erinnerungen an Fristen entstehen auf Ihrem Telefon.',
+      data: 'Die Push-Adresse Ihres Telefons, Ihre Sprache und ob der Zinsalarm eingeschaltet ist. Die Mitteilungen enthalten weder Namen noch Adresse. Erinnerungen an Fristen entstehen auf Ihrem Telefon.',
       recipient:
         'An unseren Server sowie an Apple oder Google, welche die Mitteilungen zustellen, auch über die USA.',
       retention:

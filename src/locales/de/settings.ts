@@ -28,7 +28,7 @@ export const settings: Catalogue['settings'] = {
   },
   exportData: {
     title: 'Daten exportieren',
-    subtitle: 'Fälle, Briefe und Fotos als ZIP-Datei',
+    subtitle: 'Fälle, Briefe und Fotos als ZIP',
     nothing: 'Sie haben noch keinen Fall zum Exportieren.',
     incomplete_one: 'Ein Element war nicht lesbar und fehlt im Export.',
     incomplete_other: '{{count}} Elemente waren nicht lesbar und fehlen im Export.',
@@ -40,7 +40,7 @@ export const settings: Catalogue['settings'] = {
     queuedTitle_one: 'Ein bezahlter Brief wird trotzdem versandt',
     queuedTitle_other: '{{count}} bezahlte Briefe werden trotzdem versandt',
     queuedText:
-      'Danach können Sie nichts mehr verfolgen oder stornieren. Um einen Brief zu stoppen, stornieren Sie ihn zuerst in seinem Fall.',
+      'Danach können Sie nichts mehr verfolgen oder stornieren. Um einen Brief zu stoppen, stornieren Sie ihn zuerst im zugehörigen Fall.',
     pendingPayment: 'Eine Zahlung ist noch offen. Kommt sie zustande, wird der Brief versandt.',
     openRefund: 'Ihre Rückerstattung wird trotzdem ausbezahlt.',
     openDeadlines: 'Ihre Fristen laufen weiter, aber Senkli erinnert Sie nicht mehr daran.',

@@ -18,10 +18,10 @@ export const terms: Catalogue['settings']['terms'] = {
     },
     refunds: {
       title: 'Storno und Erstattung',
-      text: 'Einen bezahlten Brief können Sie in seinem Fall stornieren, solange die Druckerei ihn noch stoppen kann. Wir erstatten dann den vollen Preis, ebenso automatisch, wenn der Brief nicht versandt werden kann. Nach der Postaufgabe gibt es keine Erstattung, auch nicht bei einer Retoure oder einer Absage.',
+      text: 'Einen bezahlten Brief können Sie in der App stornieren, solange die Druckerei ihn noch stoppen kann. Wir erstatten dann den vollen Preis. Kann der Brief nicht versandt werden, geschieht das automatisch. Nach der Postaufgabe gibt es keine Erstattung, auch nicht bei einer Retoure oder einer Absage.',
     },
     responsibility: {
-      title: 'Ihr Teil',
+      title: 'Ihre Pflichten',
       text: 'Prüfen Sie Ihre Angaben und den Brief vor dem Versand. Alle Mietenden unterschreiben persönlich. Für die Fristen bleiben Sie verantwortlich: Erinnerungen können ausbleiben, und die Post kann sich verspäten.',
     },
     liability: {

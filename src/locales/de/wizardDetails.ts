@@ -1,7 +1,7 @@
 export const wizardDetails = {
   explain: {
     rate: {
-      text: 'Jedes Viertelprozent ändert den Mietzins: unter einem Zinssatz von 5\u00a0% um {{low}}\u00a0%, bis 6\u00a0% um {{middle}}\u00a0% und darüber um {{high}}\u00a0%. Die Stufen werden addiert. Eine Senkung macht diese Erhöhung rückgängig und ist deshalb etwas kleiner.',
+      text: 'Jedes Viertelprozent ändert den Mietzins um {{low}}\u00a0%. Bei Zinssätzen von 5 bis 6\u00a0% sind es {{middle}}\u00a0%, darüber {{high}}\u00a0%. Die Stufen werden addiert. Eine Senkung macht diese Erhöhung rückgängig und ist deshalb etwas kleiner.',
       baseRate: 'Basis Ihrer Miete',
       currentRate: 'Zinssatz seit {{date}}',
       steps_one: '{{count}} Stufe',
@@ -18,7 +18,7 @@ export const wizardDetails = {
     },
     costs: {
       commonRates: 'Übliche Sätze',
-      text: 'Viele Behörden lassen für höhere Unterhalts- und Betriebskosten eine Pauschale zu, oft {{defaultRate}}\u00a0% pro Jahr. Sie steht in keinem Gesetz, und Ihr Brief behält den Nachweis vor. Luzern lässt drei Jahre lang keine zu, danach meist {{lucerneRate}}\u00a0%.',
+      text: 'Viele Behörden lassen für höhere Unterhalts- und Betriebskosten eine Pauschale zu, oft {{defaultRate}}\u00a0% pro Jahr. Sie steht in keinem Gesetz, und Ihr Brief akzeptiert sie nur mit Nachweis. Luzern lässt drei Jahre lang keine zu, danach meist {{lucerneRate}}\u00a0%.',
       rate: 'Pauschale pro Jahr',
       saving: 'Mit diesem Satz sparen Sie {{amount}} pro Monat.',
       noSaving: 'Mit diesem Satz bleibt kein Anspruch.',
@@ -60,7 +60,7 @@ export const wizardDetails = {
   },
   dates: {
     title: 'Ab wann die Senkung gilt',
-    text: 'Sie gilt ab dem nächsten Kündigungstermin, nie rückwirkend. Ihr Brief muss vor Beginn der Kündigungsfrist eintreffen. Beides steht in Ihrem Vertrag.',
+    text: 'Sie gilt ab dem nächsten Kündigungstermin, nie rückwirkend. Ihr Brief muss vor Beginn der Kündigungsfrist eintreffen. Termin und Frist stehen in Ihrem Vertrag.',
     noticePeriod: 'Kündigungsfrist',
     monthCount: '{{count}} Monate',
     terminationDates: 'Kündigungstermine',

@@ -9,7 +9,7 @@ export const wizardLease = {
       'Dieses Datum liegt in der Zukunft. Geben Sie den Mietzins an, der ab dann gilt.',
     baseRate: 'Referenzzinssatz laut Anzeige oder Vertrag',
     followsDate: 'Folgt aus Ihrem Datum',
-    prefilledHint: 'Gemäss Ihrem Datum.',
+    prefilledHint: 'Gemäss Datum.',
     alternativesStart: 'Steht dort',
     alternativesEnd: '?',
     useRate: '{{rate}} übernehmen',
@@ -33,7 +33,7 @@ export const wizardLease = {
       negative: 'Geben Sie den Mietzins ohne Minuszeichen ein.',
       foreignCurrency: 'Geben Sie den Mietzins in Franken ein.',
       ambiguousSeparator:
-        'Der Punkt oder das Komma kann Tausender oder Rappen trennen. Geben Sie den Mietzins ohne ein, etwa 2150.',
+        'Der Punkt oder das Komma kann Tausender oder Rappen trennen. Geben Sie den Mietzins ohne dieses Zeichen ein, etwa 2150.',
       tooManyDecimals: 'Der Mietzins hat höchstens zwei Nach\u00adkommastellen.',
       tooLong: 'Das ist zu lang für einen Mietzins. Geben Sie nur den Betrag ein.',
       rentTooLow: 'Der Netto\u00admietzins muss mindestens {{minRent}} pro Monat betragen.',

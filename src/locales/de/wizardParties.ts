@@ -25,7 +25,7 @@ export const wizardParties = {
     propertyManager: 'Verwaltung',
     receivesLetter: 'Erhält Ihren Brief.',
     addressRejected:
-      'Unser Versand\u00adpartner konnte diese Adresse nicht verwenden. Vergleichen Sie sie mit Ihrem Vertrag und korrigieren Sie sie.',
+      'Unser Versand\u00adpartner konnte diese Adresse nicht verwenden. Bitte korrigieren Sie sie anhand Ihres Vertrags.',
     namedOnly:
       'Wird im Brief genannt. Fehlt die Adresse im Vertrag, wählen Sie nur die Verwaltung.',
     letterLanguage: 'Sprache des Briefs',

@@ -19,15 +19,15 @@ export const wizardResult = {
     sendBy: 'Bis {{date}} senden',
     sendToday: 'Heute senden',
     lowerRentFrom: 'Tiefere Miete ab {{date}}',
-    assumedDates: 'Falls auf jedes Monatsende kündbar',
+    assumedDates: 'Falls monatlich kündbar',
     chosenDate: 'Für das gewählte Datum',
     termEnd: 'Auf das Ende der festen Dauer',
     noticeTerms: '{{count}} Monate Frist · {{dates}}',
     withoutCosts: 'Ersparnis ohne Kostenpauschale: {{amount}}.',
     defencesLink: 'Was kann die Vermieterschaft einwenden?',
-    price: 'Brief mit A-Post: {{price}}',
-    payback_one: 'Schon im ersten Monat wieder eingespart',
-    payback_other: 'Nach {{count}} Monaten wieder eingespart',
+    price: 'A-Post-Brief: {{price}}',
+    payback_one: 'Schon im ersten Monat eingespart',
+    payback_other: 'Nach {{count}} Monaten eingespart',
     defences: 'Nicht eingerechnet',
     defencesSummary: 'Vorbehalte, Mehrleistungen, ungenügende Rendite, Ortsüblichkeit',
     officialData: 'Amtliche Zahlen',
@@ -35,7 +35,7 @@ export const wizardResult = {
     distantDate:
       'Es eilt nicht. Zinssatz und Preise können sich noch ändern. Sie können auch kurz vor dem {{date}} erneut prüfen.',
     submit: 'Brief erstellen · {{price}}',
-    footnote: 'Zinssatz Stand {{date}}. Keine Rechtsberatung.',
+    footnote: 'Zinssatz Stand {{date}}. Keine\u00a0Rechtsberatung.',
     confirmRate: {
       title: 'Welcher Zinssatz steht bei Ihnen?',
       text: 'Aus Ihrem Datum haben wir {{rate}} angenommen. Das ergäbe keinen Anspruch. Mietzinse werden aber oft Monate vorher festgelegt, zu einem früheren Satz. Sehen Sie in der letzten Anzeige oder im Vertrag nach.',
@@ -72,7 +72,7 @@ export const wizardResult = {
       title: 'Kein Anspruch während der Staffelung',
       text: 'Solange die vereinbarte Staffelung läuft, wirkt sich der Referenzzinssatz nicht auf Ihren Mietzins aus.',
       advice:
-        'Fragen Sie einige Monate vor Ablauf beim Mieterverband nach. Prüfen Sie danach erneut als gewöhnlichen Vertrag.',
+        'Fragen Sie einige Monate vor Ablauf beim Mieterverband nach. Prüfen Sie danach erneut mit «Gewöhnlich, unbefristet».',
     },
     fixedTerm: {
       title: 'Kein Anspruch bei befristetem Vertrag',
@@ -87,16 +87,16 @@ export const wizardResult = {
         'Bitten Sie die Stelle, die Ihren Mietzins kontrolliert, um eine Überprüfung. Ihr Vertrag oder Ihre Gemeinde nennt sie.',
     },
     luxury: {
-      title: 'Kein Anspruch bei Luxus\u00adwohnungen',
+      title: 'Luxus\u00adwohnung: kein Anspruch',
       text: 'Der Schutz vor miss\u00adbräuchlichen Mietzinsen gilt nicht für luxuriöse Wohnungen und Häuser ab sechs Wohnräumen.',
       advice:
-        'Grösse allein ist kein Luxus. Ist Ihre Wohnung nur gross, prüfen Sie sie als gewöhnlichen Vertrag. Sonst bleibt das Gespräch mit der Vermieter\u00adschaft.',
+        'Grösse allein ist kein Luxus. Ist Ihre Wohnung nur gross, wählen Sie «Gewöhnlich, unbefristet». Sonst bleibt das Gespräch mit der Vermieter\u00adschaft.',
     },
     holiday: {
-      title: 'Kein Anspruch bei Ferien\u00adwohnungen',
+      title: 'Ferien\u00adwohnung: kein Anspruch',
       text: 'Die Regeln für Wohnräume gelten nicht für Ferien\u00adwohnungen, die für höchstens drei Monate gemietet werden.',
       advice:
-        'Mieten Sie länger, prüfen Sie als gewöhnlichen Vertrag. Sonst kann nur die Vermieter\u00adschaft einem tieferen Preis zustimmen.',
+        'Mieten Sie länger, wählen Sie «Gewöhnlich, unbefristet». Sonst kann nur die Vermieter\u00adschaft einem tieferen Preis zustimmen.',
     },
   },
 };

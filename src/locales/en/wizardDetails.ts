@@ -60,7 +60,7 @@ export const wizardDetails = {
   },
   dates: {
     title: 'When the lower rent starts',
-    text: 'It starts after the next termination date, never retroactively. Your letter has to arrive before the notice period begins. Your lease names both.',
+    text: 'It starts after the next termination date, never retroactively. Your letter has to arrive before the notice period begins. Your lease names the date and the period.',
     noticePeriod: 'Notice period',
     monthCount: '{{count}} months',
     terminationDates: 'Termination dates',

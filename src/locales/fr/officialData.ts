@@ -3,8 +3,8 @@ import type { Catalogue } from '../Catalogue';
 export const officialData: Catalogue['officialData'] = {
   hero: {
     title: 'Taux d’intérêt de référence',
-    caption: 'Publié le {{date}} · depuis {{month}}',
-    staleCaption: 'Publié le {{date}} · a pu changer',
+    caption: 'Publié le {{date}}, valable depuis {{month}}',
+    staleCaption: 'Publié le {{date}}, peut-être dépassé',
   },
   chart: {
     description:
@@ -26,8 +26,8 @@ export const officialData: Catalogue['officialData'] = {
   history: {
     title: 'Évolution du taux',
     nextPublication: 'Prochaine publication',
-    nextPublicationDate_one: '{{date}} · demain',
-    nextPublicationDate_other: '{{date}} · dans {{count}} jours',
+    nextPublicationDate_one: '{{date}}, demain',
+    nextPublicationDate_other: '{{date}}, dans {{count}} jours',
     nextPublicationToday: 'Aujourd’hui, vers 8 heures',
     stepsBelow_one: '{{count}} palier sous votre taux',
     stepsBelow_other: '{{count}} paliers sous votre taux',
@@ -36,8 +36,8 @@ export const officialData: Catalogue['officialData'] = {
     notBelowText: 'Une nouvelle demande suppose un taux inférieur à {{rate}}.',
     changes: 'Tous les changements',
     changesText: 'Chaque taux s’applique dès la date indiquée.',
-    fell: 'Baisse depuis {{rate}}',
-    rose: 'Hausse depuis {{rate}}',
+    fell: 'Baisse (avant : {{rate}})',
+    rose: 'Hausse (avant : {{rate}})',
     introduced: 'Premier taux fédéral',
     source: 'Source : Office fédéral du logement (OFL). État au {{date}}.',
     openTable: 'Ouvrir le tableau officiel',

@@ -6,7 +6,7 @@ export const terms: Catalogue['settings']['terms'] = {
   sections: {
     service: {
       title: 'Ce que fait Senkli',
-      text: 'Senkli calcule une baisse de loyer possible à partir de vos données et des chiffres officiels, rédige les lettres et, si vous le commandez, les fait imprimer et poster. Vous agissez en votre propre nom. Senkli est indépendante de toute autorité et ne vous représente pas.',
+      text: 'Senkli calcule une baisse de loyer possible à partir de vos données et des chiffres officiels, rédige les lettres et, si vous le commandez, les fait imprimer et poster. Vous agissez en votre propre nom. Senkli ne dépend d’aucune autorité et ne vous représente pas.',
     },
     advice: {
       title: 'Pas de conseil juridique',
@@ -18,7 +18,7 @@ export const terms: Catalogue['settings']['terms'] = {
     },
     refunds: {
       title: 'Annulation et remboursement',
-      text: 'Vous pouvez annuler une lettre payée dans son dossier tant que l’imprimeur peut encore l’arrêter. Nous remboursons alors le prix entier, tout comme, automatiquement, si la lettre ne peut pas partir. Une lettre postée n’est pas remboursée, même si elle revient ou si le bailleur refuse.',
+      text: 'Vous pouvez annuler une lettre payée dans son dossier tant que l’imprimeur peut encore l’arrêter. Nous remboursons alors le prix entier. Si la lettre ne peut pas partir, ce remboursement est automatique. Une lettre postée n’est pas remboursée, même si elle revient ou si le bailleur refuse.',
     },
     responsibility: {
       title: 'Votre rôle',

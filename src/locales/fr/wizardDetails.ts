@@ -1,7 +1,7 @@
 export const wizardDetails = {
   explain: {
     rate: {
-      text: 'Chaque quart de point modifie le loyer de {{low}}\u00a0% sous un taux de 5\u00a0%, de {{middle}}\u00a0% jusqu’à 6\u00a0% et de {{high}}\u00a0% au-delà. Les paliers s’additionnent. Une baisse annule cette hausse\u00a0: elle est donc un peu plus petite.',
+      text: 'Chaque quart de point modifie le loyer de {{low}}\u00a0%. Pour un taux entre 5 et 6\u00a0%, c’est {{middle}}\u00a0%, et {{high}}\u00a0% au-delà. Les paliers s’additionnent. Une baisse annule cette hausse\u00a0: elle est donc un peu plus petite.',
       baseRate: 'Base de votre loyer',
       currentRate: 'Taux depuis le {{date}}',
       steps_one: '{{count}} palier',
@@ -18,7 +18,7 @@ export const wizardDetails = {
     },
     costs: {
       commonRates: 'Taux courants',
-      text: 'Beaucoup d’autorités admettent un forfait pour la hausse des frais d’entretien et d’exploitation, souvent {{defaultRate}}\u00a0% par an. Aucune loi ne le prévoit, et votre lettre en réserve la preuve. Lucerne n’en admet aucun pendant trois ans, puis en général {{lucerneRate}}\u00a0%.',
+      text: 'Beaucoup d’autorités admettent un forfait pour la hausse des frais d’entretien et d’exploitation, souvent {{defaultRate}}\u00a0% par an. Aucune loi ne le prévoit, et votre lettre ne l’admet que sur preuve. Lucerne n’en admet aucun pendant trois ans, puis en général {{lucerneRate}}\u00a0%.',
       rate: 'Forfait par an',
       saving: 'Avec ce taux, vous économisez {{amount}} par mois.',
       noSaving: 'Avec ce taux, il ne reste rien à demander.',
@@ -60,7 +60,7 @@ export const wizardDetails = {
   },
   dates: {
     title: 'Début de la baisse',
-    text: 'Elle prend effet au prochain terme, jamais rétroactivement. Votre lettre doit arriver avant le début du délai de résiliation. Les deux figurent dans votre bail.',
+    text: 'Elle prend effet au prochain terme, jamais rétroactivement. Votre lettre doit arriver avant le début du délai de résiliation. Le terme et le délai figurent dans votre bail.',
     noticePeriod: 'Délai de résiliation',
     monthCount: '{{count}} mois',
     terminationDates: 'Termes de résiliation',

@@ -50,8 +50,9 @@ export const wizardLease = {
   },
   leaseTypes: {
     ordinary: {
-      name: 'Ordinaire, de durée indé\u00adterminée',
-      description: 'La plupart des baux, aussi en coopérative ou avec un loyer minimum.',
+      name: 'Bail ordinaire',
+      description:
+        'De durée indéterminée. La plupart des baux, aussi en coopérative ou avec un loyer minimum.',
     },
     minimumTerm: {
       name: 'Avec durée minimale',
@@ -87,7 +88,7 @@ export const wizardLease = {
     introduction:
       'Prenez le dernier courrier qui a modifié votre loyer. S’il n’y en a pas eu, prenez votre bail.',
     documents: {
-      lease: 'Bail',
+      lease: 'Bail à loyer',
       notice: 'Avis de hausse',
     },
     example: 'Exemple',
@@ -103,7 +104,7 @@ export const wizardLease = {
       total: 'Total',
       basis: 'Bases du loyer',
       reasons: 'Motifs',
-      rate: 'Taux de référence',
+      rate: 'Taux de réf.',
       cpi: 'Indice des prix',
       date: 'Lieu et date',
     },

@@ -3,7 +3,7 @@ export const wizardParties = {
     title: 'Qui écrit à qui',
     tenants: 'Locataires',
     tenantsHint: 'Toutes les personnes qui figurent comme locataires dans le bail. Chacune signe.',
-    firstTenant: 'Votre prénom et nom',
+    firstTenant: 'Vos prénom et nom',
     otherTenant: 'Prénom et nom, locataire\u00a0{{number}}',
     addTenant: 'Ajouter un locataire',
     removeTenant: 'Retirer le locataire {{number}}',

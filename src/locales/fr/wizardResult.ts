@@ -14,7 +14,7 @@ export const wizardResult = {
     costs: 'Hausse des coûts',
     costsDetail_one: '{{rate}}\u00a0% par an sur {{count}} mois',
     costsDetail_other: '{{rate}}\u00a0% par an sur {{count}} mois',
-    net: 'Votre loyer varie de',
+    net: 'Effet sur le loyer',
     balance: 'Solde',
     sendBy: 'À envoyer d’ici au {{date}}',
     sendToday: 'À envoyer aujourd’hui',
@@ -45,7 +45,7 @@ export const wizardResult = {
     },
     missingCpi: {
       title: 'Cet indice n’est pas encore publié',
-      text: 'Il n’existe pas d’indice officiel pour {{month}}, et Senkli n’estime jamais. Dernier mois disponible\u00a0: {{newestMonth}}.',
+      text: 'Il n’existe pas d’indice officiel pour {{month}}, et Senkli ne fait pas d’estimation. Dernier mois disponible\u00a0: {{newestMonth}}.',
     },
     changeEntries: 'Modifier mes données',
   },

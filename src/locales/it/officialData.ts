@@ -3,8 +3,8 @@ import type { Catalogue } from '../Catalogue';
 export const officialData: Catalogue['officialData'] = {
   hero: {
     title: 'Tasso d’interesse di riferimento',
-    caption: 'Pubblicazione: {{date}} · da {{month}}',
-    staleCaption: 'Pubblicazione: {{date}} · forse cambiato',
+    caption: 'Pubblicazione: {{date}}, valido da {{month}}',
+    staleCaption: 'Pubblicazione: {{date}}, forse cambiato',
   },
   chart: {
     description:
@@ -26,8 +26,8 @@ export const officialData: Catalogue['officialData'] = {
   history: {
     title: 'Evoluzione del tasso',
     nextPublication: 'Prossima pubblicazione',
-    nextPublicationDate_one: '{{date}} · domani',
-    nextPublicationDate_other: '{{date}} · tra {{count}} giorni',
+    nextPublicationDate_one: '{{date}}, domani',
+    nextPublicationDate_other: '{{date}}, tra {{count}} giorni',
     nextPublicationToday: 'Oggi, verso le 8',
     stepsBelow_one: '{{count}} scatto sotto il suo tasso',
     stepsBelow_other: '{{count}} scatti sotto il suo tasso',

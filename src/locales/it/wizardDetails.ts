@@ -60,7 +60,7 @@ export const wizardDetails = {
   },
   dates: {
     title: 'Da quando vale la riduzione',
-    text: 'Vale dalla prossima scadenza, mai retroattivamente. La lettera deve arrivare prima che inizi il termine di disdetta. Entrambi sono indicati nel contratto.',
+    text: 'Vale dalla prossima scadenza, mai retroattivamente. La lettera deve arrivare prima che inizi il termine di disdetta. Scadenza e termine sono indicati nel contratto.',
     noticePeriod: 'Termine di disdetta',
     monthCount: '{{count}} mesi',
     terminationDates: 'Scadenze di disdetta',

@@ -32,7 +32,7 @@ export const wizardLease = {
       negative: 'Inserisca la pigione senza il segno meno.',
       foreignCurrency: 'Inserisca la pigione in franchi svizzeri.',
       ambiguousSeparator:
-        'Il punto o la virgola può separare le migliaia o i centesimi. Inserisca la pigione senza, ad esempio 2150.',
+        'Il punto o la virgola può separare le migliaia o i centesimi. Inserisca la pigione senza questo segno, ad esempio 2150.',
       tooManyDecimals: 'La pigione ha al massimo due decimali.',
       tooLong: 'È troppo lungo per una pigione. Inserisca solo l’importo.',
       rentTooLow: 'La pigione netta deve essere di almeno {{minRent}} al mese.',

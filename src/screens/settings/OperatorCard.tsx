@@ -6,9 +6,10 @@ import { ContactRow } from './ContactRow';
 
 export function OperatorCard({ title }: { title: string }) {
   const { operatorName, operatorAddress } = useReleaseInfo();
+  const lines = [operatorName, ...operatorAddress.split(', ')];
   return (
     <RowCard>
-      <ListRow icon={Building} title={title} subtitle={`${operatorName}\n${operatorAddress}`} />
+      <ListRow icon={Building} title={title} subtitle={lines.join('\n')} />
       <ContactRow />
     </RowCard>
   );

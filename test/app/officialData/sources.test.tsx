@@ -24,7 +24,9 @@ test('carries the attributions that BFS and swisstopo require', async () => {
   await openScreen('Sources');
 
   expect(
-    screen.getByText('Quelle: Bundesamt für Statistik (BFS), Landesindex der Konsumentenpreise'),
+    screen.getByText(
+      'Quelle: Bundesamt für Statistik (BFS), Landesindex der Konsumenten\u00adpreise',
+    ),
   ).toBeOnTheScreen();
   expect(screen.getByText(/Bundesamt für Landestopografie swisstopo/)).toBeOnTheScreen();
 });

@@ -93,7 +93,7 @@ test('Privacy names the e-mail address, the retention periods and the operator',
   expect(screen.getByText(/Pingen keeps the PDF for up to 12 months/)).toBeOnTheScreen();
   expect(screen.getByText(/^400 days after the order is finished, or 30 days/)).toBeOnTheScreen();
   expect(screen.getByText(/^Muster Betrieb GmbH/)).toBeOnTheScreen();
-  await pressControl('Contact, operator@example.test', 'link');
+  await pressControl('Contact, operator@\u200bexample.test', 'link');
   expect(platform.device.openUrl).toHaveBeenCalledWith(
     'mailto:operator@example.test?subject=Senkli%201.0.0',
   );
@@ -105,7 +105,7 @@ test('Terms state the prices and the provider', async () => {
   await pressControl('Terms');
 
   expect(screen.getByText(/9\.90 to CHF\s29\.90 .*6\.90\. .*7\.90/)).toBeOnTheScreen();
-  expect(screen.getByText(/Musterweg 1, 8000 Zürich$/)).toBeOnTheScreen();
+  expect(screen.getByText(/Musterweg 1\s8000 Zürich$/)).toBeOnTheScreen();
 });
 
 test('Help expands an answer and links its article', async () => {
