@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { createStylesHook } from '../../theme/createStylesHook';
 import { radii } from '../../theme/metrics';
+import { useIsTextLarge } from '../../theme/useIsTextLarge';
 import type { Filing } from '../../utils/conciliation/filing';
 import { countSetPages, listMissingPhotos } from '../../utils/conciliation/filingRules';
 import { AppText } from '../ui/AppText';
@@ -10,6 +11,7 @@ import { Card } from '../ui/Card';
 export function PrintChecklist({ filing }: { filing: Filing }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
   const { setCount, claimantNames } = filing;
   const paperCopies = listMissingPhotos(filing).map((group) =>
     t(`conciliation.photos.groups.${group}`),
@@ -26,7 +28,7 @@ export function PrintChecklist({ filing }: { filing: Filing }) {
     <Card>
       {steps.map((step, index) => (
         <View accessible key={step} style={styles.step}>
-          <View style={styles.number}>
+          <View style={[styles.number, isTextLarge && styles.loweredNumber]}>
             <AppText
               variant="secondary"
               weight="semibold"
@@ -53,5 +55,6 @@ const useStyles = createStylesHook((colors) => ({
     justifyContent: 'center',
     backgroundColor: colors.accentTint,
   },
+  loweredNumber: { marginTop: 10 },
   text: { flex: 1, minWidth: 0 },
 }));

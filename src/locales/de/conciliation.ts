@@ -126,9 +126,9 @@ export const conciliation: Catalogue['conciliation'] = {
       ownRequest: 'Ihr Begehren',
       answer: 'Antwort der Vermieterschaft',
     },
-    required: '1 bis {{maxCount}} Seiten',
-    optional: 'Falls vorhanden. Bis {{maxCount}} Seiten',
-    count: '{{pageCount}} von höchstens {{maxCount}} Seiten',
+    required: '1 bis {{maxCount}}\u00a0Seiten',
+    optional: 'Falls vorhanden. Bis {{maxCount}}\u00a0Seiten',
+    count: '{{pageCount}} von höchstens {{maxCount}}\u00a0Seiten',
     camera: 'Kamera',
     library: 'Mediathek',
     cameraDenied:
@@ -155,7 +155,8 @@ export const conciliation: Catalogue['conciliation'] = {
   },
   print: {
     title: 'Drucken und unterschreiben',
-    printStep: 'Drucken Sie alle {{pageCount}} Seiten. Sie ergeben {{setCount}} gleiche Exemplare.',
+    printStep:
+      'Drucken Sie alle {{pageCount}}\u00a0Seiten. Sie ergeben {{setCount}}\u00a0gleiche Exemplare.',
     copiesStep: 'Legen Sie jedem Exemplar eine Kopie bei: {{items}}.',
     signStep: 'Seite 2 jedes Exemplars von Hand unter\u00adschreiben: {{names}}.',
     postStep:
@@ -187,7 +188,7 @@ export const conciliation: Catalogue['conciliation'] = {
     advice: {
       attend: 'Alle, die unterschrieben haben, erscheinen persönlich. Es kostet nichts.',
       rent: 'Zahlen Sie den bisherigen Mietzins, bis ein neuer feststeht.',
-      notice: 'Eine Rachekündigung können Sie innert 30 Tagen anfechten.',
+      notice: 'Eine Rachekündigung können Sie innert 30\u00a0Tagen anfechten.',
     },
   },
   outcome: {
@@ -201,7 +202,7 @@ export const conciliation: Catalogue['conciliation'] = {
     },
     date: 'Datum des Ergebnisses',
     noAgreementText:
-      'Sie können ans Gericht gelangen, in der Regel innert 30 Tagen. Ihre Frist steht im Dokument der Behörde. Senkli überwacht sie nicht: Lassen Sie sich bald beraten.',
+      'Sie können ans Gericht gelangen, in der Regel innert 30\u00a0Tagen. Ihre Frist steht im Dokument der Behörde. Senkli überwacht sie nicht: Lassen Sie sich bald beraten.',
     kindMissing: 'Wählen Sie das Ergebnis.',
     dateOutOfRange: 'Wählen Sie ein Datum zwischen Ihrem Begehren und heute.',
     remove: 'Ergebnis entfernen',

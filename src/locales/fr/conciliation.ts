@@ -2,16 +2,15 @@ import type { Catalogue } from '../Catalogue';
 
 export const conciliation: Catalogue['conciliation'] = {
   header: 'Conciliation',
-  title: 'Saisir l’autorité de conciliation',
-  introduction:
-    'L’autorité convoque les deux parties. La procédure est gratuite et vous comparaissez en personne.',
-  unavailable: 'Aucune demande à porter plus loin',
+  title: 'Saisir l’autorité',
+  introduction: 'L’autorité convoque les deux parties en personne. La conciliation est gratuite.',
+  unavailable: 'Aucune demande à soumettre',
   unavailableText:
     'La conciliation suit une demande de baisse envoyée, dont les données sont complètes.',
   timing: {
     tooEarly: {
       title: 'À poster dès le {{firstDate}}',
-      text: 'Votre bailleur a encore le temps de répondre. Vous pouvez déjà tout préparer. Votre dernier jour est le {{lastDate}}.',
+      text: 'Votre bailleur a encore le temps de répondre. Vous pouvez déjà tout préparer. Votre délai court jusqu’au {{lastDate}}.',
     },
     inTime: {
       title: 'À poster d’ici au {{lastDate}}',
@@ -118,19 +117,19 @@ export const conciliation: Catalogue['conciliation'] = {
     someoneElse: 'Une autre personne figurant au bail',
   },
   photos: {
-    title: 'Photographiez vos documents',
+    title: 'Vos documents en photo',
     introduction:
-      'Posez chaque page à plat, bien éclairée. Senkli joint les lettres qu’il a postées pour vous.',
+      'Posez chaque page à plat, bien éclairée. Nous joignons les lettres postées par Senkli.',
     groups: {
       lease: 'Bail',
       rentNotice: 'Dernier avis de modification du loyer',
       ownRequest: 'Votre demande de baisse',
       answer: 'Réponse du bailleur',
     },
-    required: '1 à {{maxCount}} pages',
-    optional: 'S’il y a lieu. Jusqu’à {{maxCount}} pages',
-    count: '{{pageCount}} sur un maximum de {{maxCount}} pages',
-    camera: 'Appareil photo',
+    required: '1 à {{maxCount}}\u00a0pages',
+    optional: 'S’il y a lieu. Jusqu’à {{maxCount}}\u00a0pages',
+    count: '{{pageCount}} sur un maximum de {{maxCount}}\u00a0pages',
+    camera: 'Caméra',
     library: 'Galerie',
     cameraDenied:
       'Senkli n’a pas accès à l’appareil photo. Choisissez des photos dans votre galerie ou autorisez l’accès dans les réglages.',
@@ -156,7 +155,7 @@ export const conciliation: Catalogue['conciliation'] = {
   print: {
     title: 'Imprimer et signer',
     printStep:
-      'Imprimez les {{pageCount}} pages. Elles forment {{setCount}} exemplaires identiques.',
+      'Imprimez les {{pageCount}}\u00a0pages. Elles forment {{setCount}} exemplaires identiques.',
     copiesStep: 'Joignez une copie à chaque exemplaire\u00a0: {{items}}.',
     signStep: 'Signez à la main la page 2 de chaque exemplaire\u00a0: {{names}}.',
     postStep: 'Postez tous les exemplaires dans une enveloppe, en recommandé. Gardez le récépissé.',
@@ -187,7 +186,7 @@ export const conciliation: Catalogue['conciliation'] = {
     advice: {
       attend: 'Tous les signataires comparaissent en personne. C’est gratuit.',
       rent: 'Continuez à payer l’ancien loyer jusqu’à ce qu’un nouveau soit fixé.',
-      notice: 'Un congé de représailles peut être contesté dans les 30 jours.',
+      notice: 'Un congé de représailles peut être contesté dans les 30\u00a0jours.',
     },
   },
   outcome: {
@@ -201,7 +200,7 @@ export const conciliation: Catalogue['conciliation'] = {
     },
     date: 'Date du résultat',
     noAgreementText:
-      'Vous pouvez saisir le tribunal, en général dans les 30 jours. Le document de l’autorité indique votre délai. Senkli ne le suit pas\u00a0: demandez vite conseil.',
+      'Vous pouvez saisir le tribunal, en général dans les 30\u00a0jours. Le document de l’autorité indique votre délai. Senkli ne le suit pas\u00a0: demandez vite conseil.',
     kindMissing: 'Choisissez le résultat.',
     dateOutOfRange: 'Choisissez une date entre votre demande et aujourd’hui.',
     remove: 'Retirer le résultat',
