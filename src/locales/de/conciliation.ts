@@ -130,12 +130,12 @@ export const conciliation: Catalogue['conciliation'] = {
     optional: 'Falls vorhanden. Bis {{maxCount}}\u00a0Seiten',
     count: '{{pageCount}} von höchstens {{maxCount}}\u00a0Seiten',
     camera: 'Kamera',
-    library: 'Mediathek',
+    library: 'Galerie',
     cameraDenied:
-      'Senkli darf die Kamera nicht verwenden. Wählen Sie Fotos aus der Mediathek oder erlauben Sie die Kamera in den Einstellungen.',
+      'Senkli darf die Kamera nicht verwenden. Wählen Sie Fotos aus der Galerie oder erlauben Sie die Kamera in den Einstellungen.',
     openSettings: 'Einstellungen öffnen',
     progress: 'Foto {{number}} von {{total}} wird vorbereitet',
-    pickerFailed: 'Kamera oder Mediathek liess sich nicht öffnen. Versuchen Sie die andere Quelle.',
+    pickerFailed: 'Kamera oder Galerie liess sich nicht öffnen. Versuchen Sie die andere Quelle.',
     failed_one:
       '{{count}} Foto konnte nicht hinzugefügt werden. Prüfen Sie den freien Speicher oder fotografieren Sie erneut.',
     failed_other:
