@@ -95,7 +95,11 @@ function TimelineRow({
       aria-hidden
       variant="secondary"
       color="textSecondary"
-      style={!isStacked && [styles.date, { width: dateWidth }, isYearShown && styles.spaced]}
+      style={
+        isStacked
+          ? styles.stackedDate
+          : [styles.date, { width: dateWidth }, isYearShown && styles.spaced]
+      }
     >
       {formatDate(event.date, isYearShown ? 'medium' : 'short')}
     </AppText>
@@ -148,6 +152,7 @@ function TimelineRow({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 12 },
   date: { flexShrink: 0, marginRight: -4, paddingVertical: 2 },
+  stackedDate: { marginTop: -6 },
   content: { flex: 1 },
   spaced: { paddingBottom: 12 },
   reminder: { paddingTop: 2 },

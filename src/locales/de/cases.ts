@@ -85,7 +85,7 @@ export const cases: Catalogue['cases'] = {
     removeExtension: 'Diese Notiz entfernen',
     offerSummary: '{{rent}} ab {{date}}',
     offer: 'Angebot',
-    acceptedOffer: 'Von Ihnen angenommenes Angebot',
+    acceptedOffer: 'Angenommenes Angebot',
     standingOrder: {
       before: {
         title: 'Dauerauftrag anpassen',
@@ -98,7 +98,7 @@ export const cases: Catalogue['cases'] = {
     },
     savedPerYear: 'Ersparnis pro Jahr',
     viewPdf: 'PDF vom {{date}}',
-    viewUnsentPdf: 'PDF ansehen · nicht versandt',
+    viewUnsentPdf: 'PDF · nicht versandt',
     conciliation: 'Schlichtung',
     conciliationText: 'Gesuch, Verhandlung, Ergebnis',
     completeDetails: 'Mietvertrag ergänzen und unter\u00adschreiben',
@@ -137,7 +137,7 @@ export const cases: Catalogue['cases'] = {
   deadlines: {
     sendBy: 'Senden bis',
     response: 'Antwort fällig',
-    filing: 'Frist für Schlichtung',
+    filing: 'Schlichtungsfrist',
     hearing: 'Verhandlung',
   },
   home: {
@@ -155,7 +155,7 @@ export const cases: Catalogue['cases'] = {
     sources: 'Quellen',
     settings: 'Einstellungen',
     rate: 'Referenz\u00adzinssatz {{rate}}',
-    ratePublished: 'Publiziert am {{date}}',
+    ratePublished: 'Publiziert {{date}}',
     selfSent: 'Begehren schon selbst gesendet?',
     reminders: {
       answerQuestion: 'Antwort erhalten?',
@@ -207,7 +207,7 @@ export const cases: Catalogue['cases'] = {
     thirtyDaysFromDelivery: '30 Tage ab Zustellung',
     filingUnanswered: 'Nur ohne Einigung. Früher, wenn eine Antwort kommt.',
     filingAnswered: 'Bis dann muss das Gesuch bei der Post sein',
-    track: 'Einschreiben verfolgen',
+    track: 'Sendung verfolgen',
   },
   followUp: {
     header: 'Nachfassen',

@@ -98,7 +98,7 @@ export const cases: Catalogue['cases'] = {
     },
     savedPerYear: 'Économie par an',
     viewPdf: 'PDF du {{date}}',
-    viewUnsentPdf: 'Voir le PDF · pas d’envoi',
+    viewUnsentPdf: 'PDF · pas d’envoi',
     conciliation: 'Conciliation',
     conciliationText: 'Requête, audience et résultat',
     completeDetails: 'Ajouter le bail et signer',
