@@ -37,7 +37,7 @@ function RateChangeRow({ row, previousRow }: { row: RateRow; previousRow: RateRo
     <View accessible aria-label={`${date}, ${rate}, ${change}`} style={styles.row}>
       {!isTextLarge && <IconTile {...changeTiles[kind]} />}
       <View style={styles.texts}>
-        <View style={styles.figures}>
+        <View style={!isTextLarge && styles.figures}>
           <AppText weight="medium">{date}</AppText>
           <AppText weight="semibold" isTabular>
             {rate}

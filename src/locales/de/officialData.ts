@@ -60,7 +60,7 @@ export const officialData: Catalogue['officialData'] = {
       text: 'Genau wie publiziert, nie geschätzt oder umgerechnet.',
       rateStatus: '{{rate}} · Stand: {{date}}',
       rate: 'Referenz\u00adzinssatz',
-      cpi: 'Landesindex der Konsumenten\u00adpreise',
+      cpi: 'Landesindex (LIK)',
       cpiCredit: 'Quelle: Bundesamt für Statistik (BFS), Landesindex der Konsumenten\u00adpreise',
       cpiStatus: 'Neuester Monat: {{month}}',
     },

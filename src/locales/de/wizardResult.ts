@@ -14,7 +14,7 @@ export const wizardResult = {
     costs: 'Höhere Kosten',
     costsDetail_one: '{{rate}}\u00a0% pro Jahr, {{count}}\u00a0Monat',
     costsDetail_other: '{{rate}}\u00a0% pro Jahr, {{count}}\u00a0Monate',
-    net: 'Ihre Miete ändert um',
+    net: 'Mietänderung',
     balance: 'Saldo',
     sendBy: 'Bis {{date}} senden',
     sendToday: 'Heute senden',
@@ -35,7 +35,7 @@ export const wizardResult = {
     distantDate:
       'Es eilt nicht. Zinssatz und Preise können sich noch ändern. Sie können auch kurz vor dem {{date}} erneut prüfen.',
     submit: 'Brief erstellen · {{price}}',
-    footnote: 'Zinssatz Stand {{date}}. Keine\u00a0Rechtsberatung.',
+    footnote: 'Zinssatz per {{date}}. Keine\u00a0Rechtsberatung.',
     confirmRate: {
       title: 'Welcher Zinssatz steht bei Ihnen?',
       text: 'Aus Ihrem Datum haben wir {{rate}} angenommen. Das ergäbe keinen Anspruch. Mietzinse werden aber oft Monate vorher festgelegt, zu einem früheren Satz. Sehen Sie in der letzten Anzeige oder im Vertrag nach.',

@@ -3,7 +3,7 @@ import type { Catalogue } from '../Catalogue';
 export const officialData: Catalogue['officialData'] = {
   hero: {
     title: 'Taux d’intérêt de référence',
-    caption: 'Publié le {{date}}, valable depuis {{month}}',
+    caption: 'Publié le {{date}}, valable dès {{month}}',
     staleCaption: 'Publié le {{date}}, peut-être dépassé',
   },
   chart: {

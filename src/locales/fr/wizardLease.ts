@@ -61,7 +61,7 @@ export const wizardLease = {
     indexed: {
       name: 'Loyer indexé',
       description:
-        'Le loyer suit l’indice des prix. Valable seulement pour une durée d’au moins {{yearCount}} ans.',
+        'Le loyer suit l’indice des prix. Valable seulement pour une durée d’au moins {{yearCount}}\u00a0ans.',
     },
     stepped: {
       name: 'Loyer échelonné',

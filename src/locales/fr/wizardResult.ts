@@ -35,7 +35,7 @@ export const wizardResult = {
     distantDate:
       'Rien ne presse. Le taux et les prix peuvent encore changer\u00a0: vous pouvez aussi refaire le calcul peu avant le {{date}}.',
     submit: 'Rédiger ma lettre · {{price}}',
-    footnote: 'Taux au {{date}}. Pas un conseil juridique.',
+    footnote: 'Taux au {{date}}. Pas\u00a0un\u00a0conseil\u00a0juridique.',
     confirmRate: {
       title: 'Quel taux figure sur votre bail\u00a0?',
       text: 'D’après votre date, nous avons retenu {{rate}}, ce qui ne donne droit à rien. Mais un loyer est souvent fixé des mois à l’avance, à un taux antérieur. Consultez votre dernier avis ou votre bail.',

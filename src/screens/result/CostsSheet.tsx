@@ -7,6 +7,7 @@ import { Sheet } from '../../components/layout/Sheet';
 import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
 import { ChipRow } from '../../components/wizard/ChipRow';
+import { useIsTextLarge } from '../../theme/useIsTextLarge';
 import type { Lease } from '../../utils/case/leaseSchema';
 import type { ClaimFigures } from '../../utils/claim/calculateClaim';
 import { calculateReduction } from '../../utils/claim/calculateReduction';
@@ -27,6 +28,7 @@ interface CostsSheetProps {
 
 export function CostsSheet({ isVisible, figures, onSave, onClose }: CostsSheetProps) {
   const { t } = useTranslation();
+  const isTextLarge = useIsTextLarge();
   const [text, setText] = useState(String(figures.costPercentPerYear));
   const [isErrorShown, setIsErrorShown] = useState(false);
   const parsedRate = parseCostRate(text);
@@ -74,7 +76,7 @@ export function CostsSheet({ isVisible, figures, onSave, onClose }: CostsSheetPr
             label={`${commonRate}\u00a0%`}
             isSelected={commonRate === rate}
             onPress={() => setText(String(commonRate))}
-            style={styles.rateChip}
+            style={[styles.rateChip, isTextLarge && styles.halfWidthChip]}
           />
         ))}
       </ChipRow>
@@ -93,4 +95,7 @@ export function CostsSheet({ isVisible, figures, onSave, onClose }: CostsSheetPr
   );
 }
 
-const styles = StyleSheet.create({ rateChip: { flexGrow: 1, paddingHorizontal: 8 } });
+const styles = StyleSheet.create({
+  rateChip: { flexGrow: 1, paddingHorizontal: 8 },
+  halfWidthChip: { flexBasis: '40%' },
+});
