@@ -2,7 +2,7 @@ import type { OrderContext } from './OrderContext';
 import type { PaymentEvent } from './PaymentProvider';
 import { findOrder, readOrder, updateOrder } from './record/orderStore';
 import { recordRefund } from './steps/advanceRefund';
-import { syncLetter } from './steps/syncLetter';
+import { recordLetter } from './steps/syncLetter';
 import { recordCheckout } from './steps/syncPayment';
 
 /** Refund events can arrive in any order, so the current status is read from the processor. */
@@ -36,6 +36,9 @@ export async function recordPostalEvent(
   { letterId }: { letterId: string | null },
 ): Promise<void> {
   if (!letterId) return;
-  const order = await findOrder(context, 'partnerLetterId', letterId);
-  if (order) await syncLetter(context, order.paymentId, letterId);
+  const [order, letter] = await Promise.all([
+    findOrder(context, 'partnerLetterId', letterId),
+    context.postalPartner.getLetter(letterId),
+  ]);
+  if (order) await recordLetter(context, order.paymentId, letter);
 }

@@ -20,10 +20,19 @@ function reportAnomalies({ logger }: OrderContext, order: OrderRecord, letter: P
   }
 }
 
-/** Reads the partner's letter and applies it. The transitions make this safe without the lock. */
-export async function syncLetter(context: OrderContext, paymentId: string, letterId: string) {
-  const letter = await context.postalPartner.getLetter(letterId);
+/** Applies the partner's report. The transitions make this safe without the lock. */
+export async function recordLetter(
+  context: OrderContext,
+  paymentId: string,
+  letter: PartnerLetter,
+) {
   const order = await updateOrder(context, paymentId, (current) => applyLetter(current, letter));
   reportAnomalies(context, order, letter);
-  return { order, letter };
+  return order;
+}
+
+/** Reads the partner's letter and applies it. */
+export async function syncLetter(context: OrderContext, paymentId: string, letterId: string) {
+  const letter = await context.postalPartner.getLetter(letterId);
+  return { order: await recordLetter(context, paymentId, letter), letter };
 }
