@@ -6,12 +6,8 @@ import { startProcess } from './startProcess';
 
 export const expoCommand = path.join(rootDirectory, 'node_modules/.bin/expo');
 
-/**
- * Offline mode alone still makes requests. `EXPO_UNSTABLE_HEADLESS` stops the DevTools download
- * and Bonjour, and `EXPO_LOCAL` keeps the schema request for a phone's manifest on loopback.
- */
+/** `EXPO_UNSTABLE_HEADLESS` stops the DevTools download and Bonjour, which offline mode keeps. */
 export const expoEnvironment = {
-  EXPO_LOCAL: '1',
   EXPO_OFFLINE: '1',
   EXPO_NO_TELEMETRY: '1',
   EXPO_NO_TYPESCRIPT_SETUP: '1',
