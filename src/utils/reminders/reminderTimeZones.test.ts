@@ -3,7 +3,7 @@ import { execFileSync } from 'node:child_process';
 // Jest cannot change the time zone of a running test, so each zone gets a Node process.
 const script = `
   const { createDeliveredCase } = require('../../../test/fixtures/caseFixtures.ts');
-  const { officialDataFixture } = require('../../../test/fixtures/officialDataFixture.ts');
+  const { officialDataFixture } = require('../../../dev/shared/officialDataFixture.ts');
   const { buildCalendarFile } = require('../calendar/buildCalendarFile.ts');
   const { planReminders } = require('./planReminders.ts');
   const now = new Date('2027-02-10T00:05:00+01:00');
