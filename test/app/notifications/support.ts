@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createFakePlatform, type FakePlatform } from '../../fakes/createFakePlatform';
-import { openScreen, setAppState } from '../support/renderApp';
+import { createDeliveredCase } from '../../fixtures/caseFixtures';
+import { openScreen, renderApp, setAppState } from '../support/renderApp';
 
 export function createGrantedPlatform() {
   const platform = createFakePlatform();
@@ -22,4 +23,14 @@ export async function payForRequest(platform: FakePlatform) {
   const order = platform.serverApi.payOrder();
   await setAppState('active');
   return order;
+}
+
+export function getScheduledDates({ pushChannel }) {
+  return pushChannel
+    .getScheduledNotifications()
+    .map(({ fireAt }) => fireAt.toISOString().slice(0, 10));
+}
+
+export function renderDeliveredCase(platform = createGrantedPlatform(), now = '2027-01-20') {
+  return renderApp({ platform, cases: [createDeliveredCase()], now });
 }
